@@ -1,0 +1,40 @@
+import { roles } from '@wlj/contract/account'
+import { sql } from 'drizzle-orm'
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { id, moment, textList } from '../columns'
+
+export const users = pgTable(
+  'users',
+  {
+    id: id(),
+    /** Null for an admin who was named by email and has not signed in with Google. */
+    googleSub: text().unique(),
+    email: text(),
+    role: text({ enum: roles }).notNull().default('member'),
+    displayName: text().notNull(),
+    country: text(),
+    headline: text().notNull().default(''),
+    skills: textList(),
+    womanConfirmed: boolean().notNull().default(false),
+    /** Random, because the store must hold nothing that identifies her. */
+    storeAccountId: uuid().notNull().unique().defaultRandom(),
+    supportCode: text().notNull().unique(),
+    createdAt: moment().notNull(),
+    suspendedAt: moment(),
+    deletionRequestedAt: moment(),
+  },
+  (user) => [index('users_by_email').on(sql`lower(${user.email})`)],
+)
+export type User = typeof users.$inferSelect
+
+/** A reference to the user whose erasure takes the row with it. */
+export const ownerId = () =>
+  uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' })
+
+export const logins = pgTable(
+  'logins',
+  { tokenHash: text().primaryKey(), userId: ownerId(), expiresAt: moment().notNull() },
+  (login) => [index().on(login.userId), index().on(login.expiresAt)],
+)

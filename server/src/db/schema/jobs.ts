@@ -1,0 +1,60 @@
+import { applicationStatuses, jobModes, jobTypes, payPeriods } from '@wlj/contract/jobs'
+import { sql } from 'drizzle-orm'
+import { boolean, date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { id, moment, textList } from '../columns'
+import { users, type User } from './accounts'
+
+export const jobs = pgTable(
+  'jobs',
+  {
+    id: id(),
+    /** The id in the spreadsheet that it was imported from. */
+    externalId: text().unique(),
+    title: text().notNull(),
+    company: text().notNull(),
+    description: text().notNull(),
+    mode: text({ enum: jobModes }).notNull(),
+    type: text({ enum: jobTypes }).notNull(),
+    flexible: boolean().notNull(),
+    skills: textList(),
+    payMin: integer(),
+    payMax: integer(),
+    currency: text().notNull(),
+    payPeriod: text({ enum: payPeriods }),
+    deadline: date(),
+    open: boolean().notNull().default(true),
+    createdAt: moment().notNull(),
+  },
+  (job) => [
+    index()
+      .on(job.createdAt, job.id)
+      .where(sql`${job.open}`),
+  ],
+)
+
+export type ProfileCopy = Pick<User, 'displayName' | 'country' | 'headline' | 'skills'>
+
+export const applications = pgTable(
+  'applications',
+  {
+    id: id(),
+    jobId: uuid()
+      .notNull()
+      .references(() => jobs.id),
+    /** Null once she is erased; the emptied record stays, since the employer has seen it. */
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    coverNote: text().notNull(),
+    cvUrl: text(),
+    portfolioUrl: text(),
+    replyEmail: text(),
+    /** Her profile as it stood when she applied. */
+    profile: jsonb().$type<ProfileCopy>(),
+    status: text({ enum: applicationStatuses }).notNull().default('submitted'),
+    createdAt: moment().notNull(),
+  },
+  (application) => [
+    unique().on(application.jobId, application.userId),
+    index().on(application.jobId, application.createdAt, application.id),
+    index().on(application.userId, application.createdAt, application.id),
+  ],
+)

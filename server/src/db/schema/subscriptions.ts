@@ -1,0 +1,143 @@
+import { sql } from 'drizzle-orm'
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  pgSequence,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
+import { id, moment } from '../columns'
+import { ownerId } from './accounts'
+
+/** `abandoned` is a pending payment that never came. */
+export const storeStates = [
+  'pending',
+  'abandoned',
+  'active',
+  'canceled',
+  'grace',
+  'on_hold',
+  'paused',
+  'expired',
+] as const
+export type StoreState = (typeof storeStates)[number]
+
+/** Drawn before each question to the store, so that all servers agree which answer is the later one. */
+export const storeTickets = pgSequence('store_tickets')
+const ticket = () => bigint({ mode: 'number' })
+
+/** One row per purchase token, holding the store's last word on it. */
+export const subscriptions = pgTable(
+  'subscriptions',
+  {
+    id: id(),
+    userId: ownerId(),
+    purchaseToken: text().notNull().unique(),
+    productId: text().notNull(),
+    planId: text(),
+    orderId: text(),
+    storeState: text({ enum: storeStates }).notNull(),
+    expiresAt: moment(),
+    autoRenews: boolean().notNull(),
+    /** The token that this one takes over from in a plan change. */
+    linkedToken: text(),
+    replaced: boolean().notNull().default(false),
+    updatedAt: moment().notNull(),
+
+    /** The ticket of the answer that the row holds. */
+    answerTicket: ticket().notNull(),
+    /** Drawn when the refund list names the token; only an answer with a later ticket settles it. */
+    refundTicket: ticket().notNull().default(0),
+    /** Null once the token is dead. */
+    checkDueAt: moment(),
+    failedChecks: integer().notNull().default(0),
+    expiryAskedAt: moment(),
+    expiryAskOpen: boolean().notNull().default(false),
+
+    /** Set while an acknowledgement is owed. Saved with the purchase, so no crash can come between them. */
+    acknowledgeDueAt: moment(),
+    acknowledgeAttempts: integer().notNull().default(0),
+    acknowledged: boolean().notNull().default(false),
+  },
+  (row) => [
+    index().on(row.userId),
+    index().on(row.checkDueAt),
+    index()
+      .on(row.orderId)
+      .where(sql`${row.orderId} is not null`),
+    index()
+      .on(row.linkedToken)
+      .where(sql`${row.linkedToken} is not null`),
+    index()
+      .on(row.acknowledgeDueAt)
+      .where(sql`${row.acknowledgeDueAt} is not null`),
+  ],
+)
+export type Subscription = typeof subscriptions.$inferSelect
+
+/** Tokens that she sent and the store has not yet answered for. */
+export const unverifiedTokens = pgTable(
+  'unverified_tokens',
+  {
+    userId: ownerId(),
+    purchaseToken: text().notNull(),
+    sentAt: moment().notNull(),
+    retryAt: moment().notNull(),
+    attempts: integer().notNull().default(0),
+  },
+  (row) => [primaryKey({ columns: [row.userId, row.purchaseToken] }), index().on(row.retryAt)],
+)
+
+export const checkTriggers = [
+  'verify',
+  'refresh',
+  'expiry',
+  'daily',
+  'refund',
+  'retry',
+  'acknowledge',
+  'admin',
+] as const
+export type CheckTrigger = (typeof checkTriggers)[number]
+
+export const checkOutcomes = [
+  'changed',
+  'unchanged',
+  /** A later question had been answered first. */
+  'outdated',
+  'acknowledged',
+  'taken',
+  'moved',
+  'invalid',
+  'gone',
+  'unknown_state',
+  'misconfigured',
+  'over_quota',
+  'unreachable',
+] as const
+export type CheckOutcome = (typeof checkOutcomes)[number]
+
+/** Her history: every check, failures included. */
+export const subscriptionChecks = pgTable(
+  'subscription_checks',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    userId: ownerId(),
+    subscriptionId: uuid(),
+    tokenTail: text().notNull(),
+    at: moment().notNull(),
+    trigger: text({ enum: checkTriggers }).notNull(),
+    outcome: text({ enum: checkOutcomes }).notNull(),
+    /** The state, or the error, in a few plain words. */
+    storeSaid: text().notNull(),
+    stateBefore: text({ enum: storeStates }),
+    stateAfter: text({ enum: storeStates }),
+    expiryBefore: moment(),
+    expiryAfter: moment(),
+  },
+  (check) => [index().on(check.userId, check.id), index().on(check.at)],
+)
