@@ -1,0 +1,5 @@
+import { build, serverCommand } from './lib/builds'
+import { run } from './lib/processes'
+
+await build()
+await run([serverCommand, ...process.argv.slice(2)])
