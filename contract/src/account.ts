@@ -17,8 +17,8 @@ export const AppSettings = z.object({
 })
 export type AppSettings = Wire<typeof AppSettings>
 
-/** ID tokens that the demo maps to people with a history. Any other string is a new visitor. */
-export const demoPeople = ['member', 'expert', 'admin'] as const
+/** The demo's ready-made people. Any other ID token, `member` included, is a new visitor. */
+export const demoIdTokens = { member: 'sample-member', expert: 'expert', admin: 'admin' } as const
 
 export const SignInInput = z.object({ idToken: text(1, 4096) })
 

@@ -22,8 +22,8 @@ export const tags = (max: number) =>
     .array(text(1, maxTagLength))
     .max(max, { message: `Choose at most ${max}`, abort: true })
     .overwrite((all) => {
-      const folded = all.map((tag) => String(tag).toLowerCase())
-      return all.filter((tag, index) => folded.indexOf(String(tag).toLowerCase()) === index)
+      const folded = all.map((tag) => tag.toLowerCase())
+      return all.filter((tag, index) => folded.indexOf(tag.toLowerCase()) === index)
     })
 
 export const httpsLink = text(1, 2000).pipe(

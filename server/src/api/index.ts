@@ -1,0 +1,28 @@
+import { accountRoutes } from './account/account'
+import { subscriptionRoutes } from './account/subscription'
+import { healthRoutes } from './health'
+import { communityRoutes } from './member/community'
+import { jobRoutes } from './member/jobs'
+import { learnRoutes } from './member/learn'
+import { liveRoutes } from './member/live'
+import { mediaRoutes } from './member/media'
+import { questionRoutes } from './member/questions'
+import type { Routes } from './routes'
+import { webRoutes } from './web'
+
+export const areas: Routes[] = [
+  healthRoutes,
+  webRoutes,
+
+  accountRoutes,
+  subscriptionRoutes,
+
+  learnRoutes,
+  jobRoutes,
+  mediaRoutes,
+
+  liveRoutes,
+
+  questionRoutes,
+  communityRoutes,
+]

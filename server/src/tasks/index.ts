@@ -1,0 +1,24 @@
+import { acknowledgeDue } from '../gate/acknowledge'
+import { checkDueTokens } from '../gate/due-checks'
+import { forgetRoutineChecks } from '../gate/history'
+import { markRefunds } from '../gate/refunds'
+import { forgetExpiredLogins } from '../services/accounts/logins'
+import { forgetLapsedWindows } from '../services/rate-limits'
+import type { Task } from './task'
+
+/** Each also runs when the server starts. */
+export const tasks: Task[] = [
+  { name: 'acknowledge', cron: '* * * * *', run: acknowledgeDue },
+  { name: 'store-checks', cron: '* * * * *', run: checkDueTokens },
+  // Every fourth minute, so that the list is read and its tokens rechecked within five.
+  { name: 'refunds', cron: '*/4 * * * *', run: markRefunds },
+  {
+    name: 'housekeeping',
+    cron: '17 * * * *',
+    async run({ db, clock }) {
+      await forgetExpiredLogins(db, clock.now())
+      await forgetLapsedWindows(db, clock.now())
+      await forgetRoutineChecks(db, clock.now())
+    },
+  },
+]
