@@ -12,12 +12,9 @@ const packagesIn = (lockfile) =>
 function isInstalled() {
   // npm writes this record last, so an interrupted install has none.
   const installed = packagesIn('node_modules/.package-lock.json')
-  return Object.entries(packagesIn('package-lock.json')).every(
-    ([path, { version, optional }]) =>
-      optional ||
-      !path.includes('node_modules/') ||
-      (path in installed && installed[path].version === version),
-  )
+  return Object.entries(packagesIn('package-lock.json'))
+    .filter(([path, entry]) => path.includes('node_modules/') && !entry.optional && !entry.extraneous)
+    .every(([path, { version }]) => path in installed && installed[path].version === version)
 }
 
 function install() {

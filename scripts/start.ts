@@ -2,4 +2,4 @@ import { build, serverCommand } from './lib/builds'
 import { run } from './lib/processes'
 
 await build()
-await run([serverCommand, ...process.argv.slice(2)])
+await run([serverCommand, 'demo', ...process.argv.slice(2)])

@@ -10,6 +10,7 @@ export default defineConfig({
   platform: 'node',
   target: 'node20',
   dts: false,
+  logLevel: 'warn',
   deps: {
     neverBundle: Object.keys(packed.dependencies).map((name) => new RegExp(`^${name}(/|$)`)),
     // Importing anything else that a packed install would lack fails the build.

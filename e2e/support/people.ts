@@ -36,7 +36,7 @@ function client(serverUrl: string, token?: string) {
 }
 
 export function peopleOf(serverUrl: string) {
-  /** `member`, `expert` and `admin` are the demo's fixed people. By default, someone new with no profile. */
+  /** `demoIdTokens` are the ready-made people. By default, someone new with no profile. */
   async function signIn(idToken = `visitor-${randomUUID()}`) {
     const login = await client(serverUrl).post<Login>('/auth/google', { idToken })
     return { ...login, idToken, ...client(serverUrl, login.token) }
