@@ -1,0 +1,42 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { MoreScreen } from '@/components/features/account/MoreScreen'
+import { JobsScreen } from '@/components/features/jobs/JobsScreen'
+import { LearnScreen } from '@/components/features/learn/LearnScreen'
+import { LiveScreen } from '@/components/features/live/LiveScreen'
+import { MediaScreen } from '@/components/features/media/MediaScreen'
+import { roomIcons } from '@/components/layout/routes'
+import { t } from '@/src/i18n'
+import { TabBar, type TabLook } from './TabBar'
+
+export type TabParams = {
+  Learn: undefined
+  Live: undefined
+  Jobs: undefined
+  Media: undefined
+  More: undefined
+}
+
+const Tabs = createBottomTabNavigator<TabParams>()
+
+const looks: Record<keyof TabParams, TabLook> = {
+  Learn: { icon: roomIcons.learn, label: t('common.rooms.learn') },
+  Live: { icon: roomIcons.live, label: t('common.rooms.live') },
+  Jobs: { icon: roomIcons.jobs, label: t('common.rooms.jobs') },
+  Media: { icon: roomIcons.media, label: t('common.rooms.media') },
+  More: { icon: 'grid', label: t('common.more') },
+}
+
+export function HomeTabs() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} looks={looks} />}
+    >
+      <Tabs.Screen name="Learn" component={LearnScreen} />
+      <Tabs.Screen name="Live" component={LiveScreen} />
+      <Tabs.Screen name="Jobs" component={JobsScreen} />
+      <Tabs.Screen name="Media" component={MediaScreen} />
+      <Tabs.Screen name="More" component={MoreScreen} />
+    </Tabs.Navigator>
+  )
+}

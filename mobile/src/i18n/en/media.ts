@@ -1,0 +1,6 @@
+export const media = {
+  eyebrow: 'Read, listen and watch',
+  kinds: { article: 'Article', podcast: 'Podcast', video: 'Video' },
+  emptyTitle: 'Nothing here yet',
+  emptyHint: 'New articles, podcasts and videos appear here.',
+} as const
