@@ -116,6 +116,15 @@ CREATE TABLE "lessons" (
 	"minutes" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "chat_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"session_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "live_sessions" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"host_id" uuid,
@@ -128,6 +137,8 @@ CREATE TABLE "live_sessions" (
 	"recording_key" text,
 	"chat_room_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"state" text DEFAULT 'scheduled' NOT NULL,
+	"streaming" boolean DEFAULT false NOT NULL,
+	"chat_position" integer DEFAULT 0 NOT NULL,
 	CONSTRAINT "live_sessions_chatRoomId_unique" UNIQUE("chat_room_id")
 );
 --> statement-breakpoint
@@ -135,6 +146,7 @@ CREATE TABLE "registrations" (
 	"session_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"joined_at" timestamp (3) with time zone,
 	CONSTRAINT "registrations_session_id_user_id_pk" PRIMARY KEY("session_id","user_id")
 );
 --> statement-breakpoint
@@ -273,6 +285,8 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_session_id_live_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."live_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_session_id_live_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."live_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,8 +310,11 @@ CREATE INDEX "applications_user_id_created_at_id_index" ON "applications" USING 
 CREATE INDEX "jobs_created_at_id_index" ON "jobs" USING btree ("created_at","id") WHERE "jobs"."open";--> statement-breakpoint
 CREATE INDEX "courses_created_at_id_index" ON "courses" USING btree ("created_at","id") WHERE "courses"."published";--> statement-breakpoint
 CREATE INDEX "lessons_course_id_order_index" ON "lessons" USING btree ("course_id","order");--> statement-breakpoint
-CREATE INDEX "live_sessions_starts_at_id_index" ON "live_sessions" USING btree ("starts_at","id");--> statement-breakpoint
-CREATE INDEX "live_sessions_host_id_index" ON "live_sessions" USING btree ("host_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "chat_messages_session_id_position_index" ON "chat_messages" USING btree ("session_id","position");--> statement-breakpoint
+CREATE INDEX "chat_messages_user_id_index" ON "chat_messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "live_sessions_upcoming" ON "live_sessions" USING btree ("starts_at","id") WHERE state in ('scheduled', 'live');--> statement-breakpoint
+CREATE INDEX "live_sessions_state_starts_at_id_index" ON "live_sessions" USING btree ("state","starts_at","id");--> statement-breakpoint
+CREATE INDEX "live_sessions_host_id_state_index" ON "live_sessions" USING btree ("host_id","state");--> statement-breakpoint
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "local_purchases_store_account_id_index" ON "local_purchases" USING btree ("store_account_id");--> statement-breakpoint
 CREATE INDEX "media_items_published_at_id_index" ON "media_items" USING btree ("published_at","id");--> statement-breakpoint

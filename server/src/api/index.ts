@@ -1,5 +1,6 @@
 import { accountRoutes } from './account/account'
 import { subscriptionRoutes } from './account/subscription'
+import { adminLiveRoutes } from './admin/live'
 import { healthRoutes } from './health'
 import { communityRoutes } from './member/community'
 import { jobRoutes } from './member/jobs'
@@ -22,6 +23,7 @@ export const areas: Routes[] = [
   mediaRoutes,
 
   liveRoutes,
+  adminLiveRoutes,
 
   questionRoutes,
   communityRoutes,
