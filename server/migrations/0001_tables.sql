@@ -5,6 +5,12 @@ CREATE TABLE "logins" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sign_in_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"google_sub" text,
@@ -240,7 +246,8 @@ CREATE TABLE "subscription_checks" (
 	"state_before" text,
 	"state_after" text,
 	"expiry_before" timestamp (3) with time zone,
-	"expiry_after" timestamp (3) with time zone
+	"expiry_after" timestamp (3) with time zone,
+	"admin_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "subscriptions" (
@@ -278,6 +285,7 @@ CREATE TABLE "unverified_tokens" (
 );
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sign_in_links" ADD CONSTRAINT "sign_in_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -296,11 +304,15 @@ ALTER TABLE "answers" ADD CONSTRAINT "answers_expert_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "questions" ADD CONSTRAINT "questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_claimed_by_users_id_fk" FOREIGN KEY ("claimed_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscription_checks" ADD CONSTRAINT "subscription_checks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscription_checks" ADD CONSTRAINT "subscription_checks_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "unverified_tokens" ADD CONSTRAINT "unverified_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "logins_expires_at_index" ON "logins" USING btree ("expires_at");--> statement-breakpoint
-CREATE INDEX "users_by_email" ON "users" USING btree (lower("email"));--> statement-breakpoint
+CREATE INDEX "users_by_email" ON "users" USING btree (lower("email") text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","created_at","id") WHERE "users"."role" <> 'member';--> statement-breakpoint
+CREATE INDEX "users_suspended" ON "users" USING btree ("created_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "posts_created_at_id_index" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
@@ -321,9 +333,10 @@ CREATE INDEX "media_items_published_at_id_index" ON "media_items" USING btree ("
 CREATE INDEX "questions_created_at_id_index" ON "questions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "subscription_checks_user_id_id_index" ON "subscription_checks" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "subscription_checks_at_index" ON "subscription_checks" USING btree ("at");--> statement-breakpoint
+CREATE INDEX "subscription_checks_admin_id_index" ON "subscription_checks" USING btree ("admin_id") WHERE "subscription_checks"."admin_id" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_user_id_index" ON "subscriptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_check_due_at_index" ON "subscriptions" USING btree ("check_due_at");--> statement-breakpoint
-CREATE INDEX "subscriptions_order_id_index" ON "subscriptions" USING btree ("order_id") WHERE "subscriptions"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "subscriptions_by_first_order" ON "subscriptions" USING btree (upper(split_part("order_id", '..', 1)));--> statement-breakpoint
 CREATE INDEX "subscriptions_linked_token_index" ON "subscriptions" USING btree ("linked_token") WHERE "subscriptions"."linked_token" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_acknowledge_due_at_index" ON "subscriptions" USING btree ("acknowledge_due_at") WHERE "subscriptions"."acknowledge_due_at" is not null;--> statement-breakpoint
 CREATE INDEX "unverified_tokens_retry_at_index" ON "unverified_tokens" USING btree ("retry_at");

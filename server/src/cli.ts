@@ -1,4 +1,5 @@
 #!/usr/bin/env node
+import { printAdminLink } from './commands/admin-link'
 import { runServer } from './commands/run-server'
 import { SetupError } from './core/errors'
 import { readSettings, type Settings } from './core/settings'
@@ -17,6 +18,11 @@ const commands = new Map<string, Command>(
       run: (settings) => runServer('demo', settings),
     },
     serve: { summary: 'Run in production', run: (settings) => runServer('real', settings) },
+    'admin-link': {
+      takes: ['EMAIL'],
+      summary: 'Make someone an admin, and print her one-time link to the console',
+      run: printAdminLink,
+    },
   } satisfies Record<string, Command>),
 )
 

@@ -1,6 +1,8 @@
 import { accountRoutes } from './account/account'
 import { subscriptionRoutes } from './account/subscription'
 import { adminLiveRoutes } from './admin/live'
+import { adminMemberRoutes } from './admin/members'
+import { consoleSignInRoutes } from './admin/sign-in'
 import { healthRoutes } from './health'
 import { communityRoutes } from './member/community'
 import { jobRoutes } from './member/jobs'
@@ -17,6 +19,9 @@ export const areas: Routes[] = [
 
   accountRoutes,
   subscriptionRoutes,
+
+  consoleSignInRoutes,
+  adminMemberRoutes,
 
   learnRoutes,
   jobRoutes,

@@ -3,6 +3,7 @@ import { openApp, type App } from '../app'
 import { describeError, SetupError } from '../core/errors'
 import type { Settings } from '../core/settings'
 import type { Mode } from '../db/schema/operations'
+import { demoConsoleLink } from '../demo/console-link'
 
 const loopback = ['127.0.0.1', '::1', 'localhost']
 
@@ -22,6 +23,7 @@ export async function runServer(mode: Mode, settings: Settings) {
       console.log('Anyone who can reach it on this network can sign in as an admin.')
   }
   console.log(`App: ${origin}/app/`)
+  if (mode === 'demo') console.log(`Console: ${await demoConsoleLink(app.ctx, origin)}`)
 }
 
 async function listen(app: App, { HOST, PORT }: Settings) {

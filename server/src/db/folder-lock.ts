@@ -6,6 +6,8 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { SetupError } from '../core/errors'
 
+export class FolderInUse extends SetupError {}
+
 const succeeds = (attempt: Promise<unknown>) =>
   attempt.then(
     () => true,
@@ -32,7 +34,7 @@ export async function lockFolder(folder: string) {
   const lock = net.createServer((socket) => socket.destroy()).unref()
   lock.listen(await lockAddress(`wlj-${digest.slice(0, 24)}`))
   if (!(await succeeds(once(lock, 'listening')))) {
-    throw new SetupError(
+    throw new FolderInUse(
       `Another process is using the database in ${folder}. Stop it, or set another DATA_DIR.`,
     )
   }

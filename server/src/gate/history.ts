@@ -22,6 +22,7 @@ export interface Check {
   /** The row before the check, and after it if it was written. */
   before?: Subscription
   saved?: Subscription
+  adminId?: string
 }
 
 export async function recordCheck(db: Database, { purchaseToken, before, saved = before, ...check }: Check) {

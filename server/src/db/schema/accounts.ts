@@ -23,7 +23,17 @@ export const users = pgTable(
     suspendedAt: moment(),
     deletionRequestedAt: moment(),
   },
-  (user) => [index('users_by_email').on(sql`lower(${user.email})`)],
+  (user) => [
+    // With this operator class, the index also finds an address by how it starts.
+    index('users_by_email').on(sql`lower(${user.email}) text_pattern_ops`),
+    index().on(user.createdAt, user.id),
+    index()
+      .on(user.role, user.createdAt, user.id)
+      .where(sql`${user.role} <> 'member'`),
+    index('users_suspended')
+      .on(user.createdAt, user.id)
+      .where(sql`${user.suspendedAt} is not null`),
+  ],
 )
 export type User = typeof users.$inferSelect
 
@@ -38,3 +48,10 @@ export const logins = pgTable(
   { tokenHash: text().primaryKey(), userId: ownerId(), expiresAt: moment().notNull() },
   (login) => [index().on(login.userId), index().on(login.expiresAt)],
 )
+
+/** One-time links into the console. */
+export const signInLinks = pgTable('sign_in_links', {
+  tokenHash: text().primaryKey(),
+  userId: ownerId(),
+  expiresAt: moment().notNull(),
+})

@@ -1,7 +1,7 @@
+import { storeStates } from '@wlj/contract/store-checks'
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { moment } from '../columns'
 import { users } from './accounts'
-import { storeStates } from './subscriptions'
 
 /** The demo's stand-in for Google's records. Empty in a real database. */
 export const localPurchases = pgTable(

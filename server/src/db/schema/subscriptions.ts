@@ -1,4 +1,5 @@
-import { sql } from 'drizzle-orm'
+import { checkOutcomes, checkTriggers, storeStates } from '@wlj/contract/store-checks'
+import { sql, type SQLWrapper } from 'drizzle-orm'
 import {
   bigint,
   boolean,
@@ -11,24 +12,16 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 import { id, moment } from '../columns'
-import { ownerId } from './accounts'
+import { ownerId, users } from './accounts'
 
-/** `abandoned` is a pending payment that never came. */
-export const storeStates = [
-  'pending',
-  'abandoned',
-  'active',
-  'canceled',
-  'grace',
-  'on_hold',
-  'paused',
-  'expired',
-] as const
-export type StoreState = (typeof storeStates)[number]
+export type { CheckOutcome, CheckTrigger, StoreState } from '@wlj/contract/store-checks'
 
 /** Drawn before each question to the store, so that all servers agree which answer is the later one. */
 export const storeTickets = pgSequence('store_tickets')
 const ticket = () => bigint({ mode: 'number' })
+
+/** Play numbers renewals `ORDER..0`, `ORDER..1` and so on. She may quote any of her receipts. */
+export const firstOrder = (orderId: SQLWrapper) => sql`upper(split_part(${orderId}, '..', 1))`
 
 /** One row per purchase token, holding the store's last word on it. */
 export const subscriptions = pgTable(
@@ -66,9 +59,7 @@ export const subscriptions = pgTable(
   (row) => [
     index().on(row.userId),
     index().on(row.checkDueAt),
-    index()
-      .on(row.orderId)
-      .where(sql`${row.orderId} is not null`),
+    index('subscriptions_by_first_order').on(firstOrder(row.orderId)),
     index()
       .on(row.linkedToken)
       .where(sql`${row.linkedToken} is not null`),
@@ -92,35 +83,6 @@ export const unverifiedTokens = pgTable(
   (row) => [primaryKey({ columns: [row.userId, row.purchaseToken] }), index().on(row.retryAt)],
 )
 
-export const checkTriggers = [
-  'verify',
-  'refresh',
-  'expiry',
-  'daily',
-  'refund',
-  'retry',
-  'acknowledge',
-  'admin',
-] as const
-export type CheckTrigger = (typeof checkTriggers)[number]
-
-export const checkOutcomes = [
-  'changed',
-  'unchanged',
-  /** A later question had been answered first. */
-  'outdated',
-  'acknowledged',
-  'taken',
-  'moved',
-  'invalid',
-  'gone',
-  'unknown_state',
-  'misconfigured',
-  'over_quota',
-  'unreachable',
-] as const
-export type CheckOutcome = (typeof checkOutcomes)[number]
-
 /** Her history: every check, failures included. */
 export const subscriptionChecks = pgTable(
   'subscription_checks',
@@ -138,6 +100,14 @@ export const subscriptionChecks = pgTable(
     stateAfter: text({ enum: storeStates }),
     expiryBefore: moment(),
     expiryAfter: moment(),
+    /** Who moved the purchase. */
+    adminId: uuid().references(() => users.id, { onDelete: 'set null' }),
   },
-  (check) => [index().on(check.userId, check.id), index().on(check.at)],
+  (check) => [
+    index().on(check.userId, check.id),
+    index().on(check.at),
+    index()
+      .on(check.adminId)
+      .where(sql`${check.adminId} is not null`),
+  ],
 )
