@@ -16,6 +16,7 @@ export const errorStatus = {
   session_closed: 409,
   too_large: 413,
   unsupported_type: 415,
+  range_invalid: 416,
   purchase_invalid: 422,
   rate_limited: 429,
   daily_limit: 429,

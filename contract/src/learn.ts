@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import { Id, type Wire } from './fields'
-import { gatedPage } from './pages'
+import { Id, text, type Wire } from './fields'
+import { gatedPage, SearchQuery } from './pages'
 
 export const levels = ['beginner', 'intermediate', 'advanced'] as const
 export const lessonKinds = ['video', 'text'] as const
@@ -19,3 +19,9 @@ export type Course = Wire<typeof Course>
 
 export const CoursePage = gatedPage(Course, Course)
 export type CoursePage = Wire<typeof CoursePage>
+
+export const CourseQuery = SearchQuery.extend({
+  category: text(0, 100).optional(),
+  level: z.enum(levels).optional(),
+})
+export type CourseQuery = z.infer<typeof CourseQuery>

@@ -1,9 +1,15 @@
 import { z } from 'zod'
+import { text } from './fields'
 
 export const pageSize = 20
 
 export const PageQuery = z.object({ cursor: z.string().max(200).optional() })
 export type PageQuery = z.infer<typeof PageQuery>
+
+export const maxSearchLength = 100
+
+export const SearchQuery = PageQuery.extend({ q: text(0, maxSearchLength).optional() })
+export type SearchQuery = z.infer<typeof SearchQuery>
 
 export const page = <Item extends z.ZodType>(item: Item) =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() })

@@ -65,6 +65,16 @@ CREATE TABLE "reports" (
 	CONSTRAINT "reports_targetType_targetId_reporterId_unique" UNIQUE("target_type","target_id","reporter_id")
 );
 --> statement-breakpoint
+CREATE TABLE "files" (
+	"key" text PRIMARY KEY NOT NULL,
+	"content_type" text NOT NULL,
+	"size" bigint,
+	"uploader_id" uuid,
+	"purpose" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"review_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "applications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"job_id" uuid NOT NULL,
@@ -96,6 +106,7 @@ CREATE TABLE "jobs" (
 	"deadline" date,
 	"open" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"search" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(array[title] || skills) || search_facets('mode', array[mode]) || search_facets('type', array[type]) || search_facets('flexible', array[flexible::text]) || search_facets('skill', skills))) STORED,
 	CONSTRAINT "jobs_externalId_unique" UNIQUE("external_id")
 );
 --> statement-breakpoint
@@ -108,7 +119,8 @@ CREATE TABLE "courses" (
 	"minutes" integer NOT NULL,
 	"skills" text[] DEFAULT '{}' NOT NULL,
 	"published" boolean DEFAULT false NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"search" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(array[title, summary, category] || skills) || search_facets('category', array[category]) || search_facets('level', array[level]))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "lessons" (
@@ -181,7 +193,8 @@ CREATE TABLE "media_items" (
 	"media_key" text,
 	"minutes" integer NOT NULL,
 	"published_at" timestamp (3) with time zone,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"search" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(array[title, topic]) || search_facets('kind', array[kind]))) STORED
 );
 --> statement-breakpoint
 CREATE TABLE "bookmarks" (
@@ -290,6 +303,7 @@ ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY
 ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -315,21 +329,31 @@ CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","cr
 CREATE INDEX "users_suspended" ON "users" USING btree ("created_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "posts_image_keys_index" ON "posts" USING gin ("image_keys");--> statement-breakpoint
 CREATE INDEX "posts_created_at_id_index" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "files_review_at_index" ON "files" USING btree ("review_at");--> statement-breakpoint
+CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_created_at_id_index" ON "applications" USING btree ("job_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_user_id_created_at_id_index" ON "applications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_created_at_id_index" ON "jobs" USING btree ("created_at","id") WHERE "jobs"."open";--> statement-breakpoint
+CREATE INDEX "jobs_search_index" ON "jobs" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "courses_created_at_id_index" ON "courses" USING btree ("created_at","id") WHERE "courses"."published";--> statement-breakpoint
+CREATE INDEX "courses_category_index" ON "courses" USING btree ("category") WHERE "courses"."published";--> statement-breakpoint
+CREATE INDEX "courses_search_index" ON "courses" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "lessons_course_id_order_index" ON "lessons" USING btree ("course_id","order");--> statement-breakpoint
+CREATE INDEX "lessons_media_key_minutes_index" ON "lessons" USING btree ("media_key","minutes");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_session_id_position_index" ON "chat_messages" USING btree ("session_id","position");--> statement-breakpoint
 CREATE INDEX "chat_messages_user_id_index" ON "chat_messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "live_sessions_upcoming" ON "live_sessions" USING btree ("starts_at","id") WHERE state in ('scheduled', 'live');--> statement-breakpoint
 CREATE INDEX "live_sessions_state_starts_at_id_index" ON "live_sessions" USING btree ("state","starts_at","id");--> statement-breakpoint
+CREATE INDEX "live_sessions_recording_key_index" ON "live_sessions" USING btree ("recording_key");--> statement-breakpoint
 CREATE INDEX "live_sessions_host_id_state_index" ON "live_sessions" USING btree ("host_id","state");--> statement-breakpoint
 CREATE INDEX "registrations_user_id_index" ON "registrations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "local_purchases_store_account_id_index" ON "local_purchases" USING btree ("store_account_id");--> statement-breakpoint
 CREATE INDEX "media_items_published_at_id_index" ON "media_items" USING btree ("published_at","id");--> statement-breakpoint
+CREATE INDEX "media_items_media_key_minutes_index" ON "media_items" USING btree ("media_key","minutes");--> statement-breakpoint
+CREATE INDEX "media_items_search_index" ON "media_items" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "questions_created_at_id_index" ON "questions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "subscription_checks_user_id_id_index" ON "subscription_checks" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "subscription_checks_at_index" ON "subscription_checks" USING btree ("at");--> statement-breakpoint

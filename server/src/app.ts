@@ -1,3 +1,4 @@
+import { createDiskFiles } from './adapters/disk-files'
 import { createGoogleIdentity } from './adapters/google-identity'
 import { createPlayStore } from './adapters/play/play-store'
 import { areas } from './api'
@@ -62,6 +63,7 @@ export async function openApp({
         clock,
         log,
         store: play ?? createLocalStore(localRecords),
+        files: createDiskFiles(settings.DATA_DIR),
         identity: mode === 'demo' ? standInIdentity : createGoogleIdentity(settings, clock),
         readViewer: createViewerReader(db),
         signingKey: Buffer.from(signingKey, 'hex'),

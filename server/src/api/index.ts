@@ -5,6 +5,7 @@ import { adminMemberRoutes } from './admin/members'
 import { consoleSignInRoutes } from './admin/sign-in'
 import { healthRoutes } from './health'
 import { communityRoutes } from './member/community'
+import { fileRoutes } from './member/files'
 import { jobRoutes } from './member/jobs'
 import { learnRoutes } from './member/learn'
 import { liveRoutes } from './member/live'
@@ -26,6 +27,7 @@ export const areas: Routes[] = [
   learnRoutes,
   jobRoutes,
   mediaRoutes,
+  fileRoutes,
 
   liveRoutes,
   adminLiveRoutes,

@@ -3,6 +3,7 @@ import type { Mode } from '../db/schema/operations'
 import type { Store } from '../gate/store'
 import type { ViewerReader } from '../gate/viewers'
 import type { IdentityProvider } from '../services/accounts/identity'
+import type { FileStore } from '../services/files/file-store'
 import type { Clock } from './clock'
 import type { Log } from './log'
 import type { Settings } from './settings'
@@ -15,6 +16,7 @@ export interface Context {
   clock: Clock
   log: Log
   store: Store
+  files: FileStore
   identity: IdentityProvider
   readViewer: ViewerReader
   signingKey: Uint8Array

@@ -30,22 +30,31 @@ export function toPage<Row extends { id: string }>(rows: Row[], timeOf: (row: Ro
   return { items, nextCursor: last ? writeCursor(timeOf(last), last.id) : null }
 }
 
-interface Select<Row> {
+export interface Select<Row> {
   where(condition: SQL | undefined): {
     orderBy(...columns: SQL[]): { limit(count: number): PromiseLike<Row[]> }
+  }
+}
+
+/** The rows past the cursor, and their order. */
+export function pageBounds({ by: [time, id], direction, cursor }: Omit<Paging<never>, 'timeOf'>) {
+  const from = cursor ? readCursor(cursor) : undefined
+  const [sort, beyond] = direction === 'asc' ? [asc, sql`>`] : [desc, sql`<`]
+  return {
+    pastCursor: from && sql`(${time}, ${id}) ${beyond} (${from.time}::timestamptz, ${from.id}::uuid)`,
+    order: [sort(time), sort(id)],
   }
 }
 
 /** One page of `query`, a select with no where, order or limit of its own. */
 export async function paginate<Row extends { id: string }>(
   query: Select<Row>,
-  { by: [time, id], direction, timeOf, where, cursor }: Paging<NoInfer<Row>>,
+  paging: Paging<NoInfer<Row>>,
 ): Promise<Page<Row>> {
-  const from = cursor ? readCursor(cursor) : undefined
-  const [sort, beyond] = direction === 'asc' ? [asc, sql`>`] : [desc, sql`<`]
+  const { pastCursor, order } = pageBounds(paging)
   const rows = await query
-    .where(and(where, from && sql`(${time}, ${id}) ${beyond} (${from.time}::timestamptz, ${from.id}::uuid)`))
-    .orderBy(sort(time), sort(id))
+    .where(and(paging.where, pastCursor))
+    .orderBy(...order)
     .limit(pageSize + 1)
-  return toPage(rows, timeOf)
+  return toPage(rows, paging.timeOf)
 }

@@ -3,6 +3,7 @@ import { checkDueTokens } from '../gate/due-checks'
 import { forgetRoutineChecks } from '../gate/history'
 import { markRefunds } from '../gate/refunds'
 import { forgetExpiredLogins } from '../services/accounts/logins'
+import { sweepFiles } from '../services/files/sweep'
 import { forgetLapsedWindows } from '../services/rate-limits'
 import type { Task } from './task'
 
@@ -12,6 +13,7 @@ export const tasks: Task[] = [
   { name: 'store-checks', cron: '* * * * *', run: checkDueTokens },
   // Every fourth minute, so that the list is read and its tokens rechecked within five.
   { name: 'refunds', cron: '*/4 * * * *', run: markRefunds },
+  { name: 'unused-files', cron: '*/10 * * * *', run: sweepFiles },
   {
     name: 'housekeeping',
     cron: '17 * * * *',

@@ -1,5 +1,4 @@
-import { CoursePage } from '@wlj/contract/learn'
-import { PageQuery } from '@wlj/contract/pages'
+import { CoursePage, CourseQuery } from '@wlj/contract/learn'
 import { listCourses } from '../../services/learn/courses'
 import type { Routes } from '../routes'
 
@@ -8,7 +7,7 @@ export const learnRoutes: Routes = (api, ctx) => {
     '/courses',
     {
       config: { access: 'preview', cached: true },
-      schema: { querystring: PageQuery, response: { 200: CoursePage } },
+      schema: { querystring: CourseQuery, response: { 200: CoursePage } },
     },
     async ({ query, locked }) => ({ ...(await listCourses(ctx, query)), locked }),
   )

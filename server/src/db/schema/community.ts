@@ -18,7 +18,11 @@ export const posts = pgTable(
     createdAt: moment().notNull(),
     editedAt: moment(),
   },
-  (post) => [unique().on(post.userId, post.clientId), index().on(post.createdAt, post.id)],
+  (post) => [
+    unique().on(post.userId, post.clientId),
+    index().using('gin', post.imageKeys),
+    index().on(post.createdAt, post.id),
+  ],
 )
 
 export const comments = pgTable(

@@ -2,6 +2,7 @@ import { applicationStatuses, jobModes, jobTypes, payPeriods } from '@wlj/contra
 import { sql } from 'drizzle-orm'
 import { boolean, date, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { id, moment, textList } from '../columns'
+import { searchColumn, searchIndex } from '../search'
 import { users, type User } from './accounts'
 
 export const jobs = pgTable(
@@ -24,11 +25,22 @@ export const jobs = pgTable(
     deadline: date(),
     open: boolean().notNull().default(true),
     createdAt: moment().notNull(),
+    /** Visitors search it too, so it leaves out the company and the description. */
+    search: searchColumn({
+      words: sql`array[title] || skills`,
+      facets: {
+        mode: sql`array[mode]`,
+        type: sql`array[type]`,
+        flexible: sql`array[flexible::text]`,
+        skill: sql`skills`,
+      },
+    }),
   },
   (job) => [
     index()
       .on(job.createdAt, job.id)
       .where(sql`${job.open}`),
+    searchIndex(job.search),
   ],
 )
 

@@ -2,6 +2,7 @@ import { lessonKinds, levels } from '@wlj/contract/learn'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { id, moment, textList } from '../columns'
+import { searchColumn, searchIndex } from '../search'
 
 export const courses = pgTable(
   'courses',
@@ -16,11 +17,19 @@ export const courses = pgTable(
     skills: textList(),
     published: boolean().notNull().default(false),
     createdAt: moment().notNull(),
+    search: searchColumn({
+      words: sql`array[title, summary, category] || skills`,
+      facets: { category: sql`array[category]`, level: sql`array[level]` },
+    }),
   },
   (course) => [
     index()
       .on(course.createdAt, course.id)
       .where(sql`${course.published}`),
+    index()
+      .on(course.category)
+      .where(sql`${course.published}`),
+    searchIndex(course.search),
   ],
 )
 
@@ -38,5 +47,5 @@ export const lessons = pgTable(
     body: text(),
     minutes: integer().notNull(),
   },
-  (lesson) => [index().on(lesson.courseId, lesson.order)],
+  (lesson) => [index().on(lesson.courseId, lesson.order), index().on(lesson.mediaKey, lesson.minutes)],
 )

@@ -29,6 +29,7 @@ export const liveSessions = pgTable(
       .on(session.startsAt, session.id)
       .where(sql`state in ('scheduled', 'live')`),
     index().on(session.state, session.startsAt, session.id),
+    index().on(session.recordingKey),
     index().on(session.hostId, session.state),
   ],
 )

@@ -1,6 +1,8 @@
 import { mediaKinds } from '@wlj/contract/media'
+import { sql } from 'drizzle-orm'
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core'
 import { id, moment } from '../columns'
+import { searchColumn, searchIndex } from '../search'
 
 export const mediaItems = pgTable(
   'media_items',
@@ -15,6 +17,11 @@ export const mediaItems = pgTable(
     /** Null while it is unpublished. */
     publishedAt: moment(),
     createdAt: moment().notNull(),
+    search: searchColumn({ words: sql`array[title, topic]`, facets: { kind: sql`array[kind]` } }),
   },
-  (item) => [index().on(item.publishedAt, item.id)],
+  (item) => [
+    index().on(item.publishedAt, item.id),
+    index().on(item.mediaKey, item.minutes),
+    searchIndex(item.search),
+  ],
 )

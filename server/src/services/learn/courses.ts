@@ -1,12 +1,18 @@
-import type { PageQuery } from '@wlj/contract/pages'
-import type { Context } from '../../core/context'
-import { paginate } from '../../db/paging'
+import type { CourseQuery } from '@wlj/contract/learn'
 import { sql } from 'drizzle-orm'
+import type { Context } from '../../core/context'
 import { courses } from '../../db/schema/learn'
+import { matches, paginateMatches } from '../../db/search'
 
-export const listCourses = ({ db }: Context, { cursor }: PageQuery) =>
-  paginate(db.select().from(courses), {
-    where: sql`${courses.published}`,
+const { id, title, summary, category, level, minutes, skills } = courses
+export const courseCard = { id, title, summary, category, level, minutes, skills }
+
+export const isPublished = sql`${courses.published}`
+
+export const listCourses = ({ db }: Context, { cursor, q, ...facets }: CourseQuery) =>
+  paginateMatches(db.select({ ...courseCard, createdAt: courses.createdAt }).from(courses), {
+    where: isPublished,
+    matching: matches(courses.search, q, facets),
     by: [courses.createdAt, courses.id],
     direction: 'desc',
     timeOf: (course) => course.createdAt,
