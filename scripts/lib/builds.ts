@@ -7,14 +7,26 @@ export const serverCommand = 'dist/server/cli.mjs'
 
 type Recipe = { workspace: string; product: string; command: string[]; env?: NodeJS.ProcessEnv }
 
+const { GOOGLE_WEB_CLIENT_ID } = process.env
+
+// Metro's cache holds the app's settings inlined, and does not notice when they change.
+const freshSettings = GOOGLE_WEB_CLIENT_ID ? ['--clear'] : []
+
 const recipes = {
   server: { workspace: 'server', product: serverCommand, command: [tool('tsdown')] },
   app: {
     workspace: 'mobile',
     product: 'dist/app/index.html',
-    command: [tool('expo'), 'export', '--platform', 'web', '--output-dir', resolve('dist/app')],
-    // The web build calls whichever server serves it.
-    env: { ...expoSettings, API_URL: undefined },
+    command: [
+      tool('expo'),
+      'export',
+      '--platform',
+      'web',
+      '--output-dir',
+      resolve('dist/app'),
+      ...freshSettings,
+    ],
+    env: { ...expoSettings, GOOGLE_WEB_CLIENT_ID },
   },
   console: {
     workspace: 'admin',
