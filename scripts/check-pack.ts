@@ -19,6 +19,12 @@ for (const name of ['expo', 'react-native']) {
   assert(!existsSync(join(folder, 'node_modules', name)), `The packed install pulled in ${name}.`)
 }
 
+// npm leaves some names out of every package, and the app's fonts come from a node_modules.
+const builtFiles = readdirSync('dist', { recursive: true, encoding: 'utf8' })
+const installed = join(folder, 'node_modules/women-learning-jobs/dist')
+const leftOut = builtFiles.filter((file) => !file.startsWith('.stamps') && !existsSync(join(installed, file)))
+assert.deepEqual(leftOut, [], 'The package lacks built files.')
+
 const demo = launch([realpathSync(join(folder, 'node_modules/.bin/women-learning-jobs')), 'demo'], {
   cwd: folder,
   env: {
