@@ -20,6 +20,7 @@ export const checkTriggers = [
   'retry',
   'acknowledge',
   'admin',
+  'deletion',
 ] as const
 export type CheckTrigger = (typeof checkTriggers)[number]
 

@@ -31,13 +31,28 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_supportCode_unique" UNIQUE("support_code")
 );
 --> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
 CREATE TABLE "comments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"post_id" uuid NOT NULL,
 	"user_id" uuid NOT NULL,
+	"client_id" uuid,
 	"text" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	"edited_at" timestamp (3) with time zone
+	"edited_at" timestamp (3) with time zone,
+	CONSTRAINT "comments_userId_clientId_unique" UNIQUE("user_id","client_id")
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "likes_post_id_user_id_pk" PRIMARY KEY("post_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "posts" (
@@ -59,10 +74,17 @@ CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
-	"reporter_id" uuid NOT NULL,
+	"reporter_id" uuid,
 	"reason" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "reports_targetType_targetId_reporterId_unique" UNIQUE("target_type","target_id","reporter_id")
+	CONSTRAINT "reports_targetId_reporterId_unique" UNIQUE("target_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "renewal_stops" (
+	"purchase_token" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"attempts" integer DEFAULT 0 NOT NULL,
+	"settled_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -299,10 +321,14 @@ CREATE TABLE "unverified_tokens" (
 --> statement-breakpoint
 ALTER TABLE "logins" ADD CONSTRAINT "logins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_links" ADD CONSTRAINT "sign_in_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "comments" ADD CONSTRAINT "comments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "posts" ADD CONSTRAINT "posts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -327,11 +353,18 @@ CREATE INDEX "users_by_email" ON "users" USING btree (lower("email") text_patter
 CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","created_at","id") WHERE "users"."role" <> 'member';--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("created_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
+CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_blocker_id_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
 CREATE INDEX "comments_post_id_created_at_id_index" ON "comments" USING btree ("post_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "comments_user_id_index" ON "comments" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "comments_user_id_created_at_id_index" ON "comments" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "likes_user_id_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "posts_image_keys_index" ON "posts" USING gin ("image_keys");--> statement-breakpoint
-CREATE INDEX "posts_created_at_id_index" ON "posts" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_user_id_created_at_id_index" ON "posts" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "posts_created_at_id_index" ON "posts" USING btree ("created_at","id") WHERE "posts"."state" <> 'deleted';--> statement-breakpoint
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "reports_target_type_created_at_id_index" ON "reports" USING btree ("target_type","created_at","id");--> statement-breakpoint
+CREATE INDEX "renewal_stops_due_at_index" ON "renewal_stops" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "files_review_at_index" ON "files" USING btree ("review_at");--> statement-breakpoint
 CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_created_at_id_index" ON "applications" USING btree ("job_id","created_at","id");--> statement-breakpoint
@@ -354,7 +387,11 @@ CREATE INDEX "local_purchases_store_account_id_index" ON "local_purchases" USING
 CREATE INDEX "media_items_published_at_id_index" ON "media_items" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "media_items_media_key_minutes_index" ON "media_items" USING btree ("media_key","minutes");--> statement-breakpoint
 CREATE INDEX "media_items_search_index" ON "media_items" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "questions_created_at_id_index" ON "questions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "answers_expert_id_index" ON "answers" USING btree ("expert_id");--> statement-breakpoint
+CREATE INDEX "questions_user_id_created_at_id_index" ON "questions" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "questions_claimed_by_index" ON "questions" USING btree ("claimed_by");--> statement-breakpoint
+CREATE INDEX "questions_created_at_id_index" ON "questions" USING btree ("created_at","id") WHERE "questions"."state" <> 'removed';--> statement-breakpoint
+CREATE INDEX "questions_in_inbox" ON "questions" USING btree ("created_at","id") WHERE "questions"."state" in ('open', 'claimed');--> statement-breakpoint
 CREATE INDEX "subscription_checks_user_id_id_index" ON "subscription_checks" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "subscription_checks_at_index" ON "subscription_checks" USING btree ("at");--> statement-breakpoint
 CREATE INDEX "subscription_checks_admin_id_index" ON "subscription_checks" USING btree ("admin_id") WHERE "subscription_checks"."admin_id" is not null;--> statement-breakpoint

@@ -1,9 +1,13 @@
 import { accountRoutes } from './account/account'
+import { deletionRoutes } from './account/deletion'
 import { subscriptionRoutes } from './account/subscription'
 import { adminLiveRoutes } from './admin/live'
 import { adminMemberRoutes } from './admin/members'
+import { moderationRoutes } from './admin/moderation'
 import { consoleSignInRoutes } from './admin/sign-in'
+import { inboxRoutes } from './expert/inbox'
 import { healthRoutes } from './health'
+import { commentRoutes } from './member/comments'
 import { communityRoutes } from './member/community'
 import { fileRoutes } from './member/files'
 import { jobRoutes } from './member/jobs'
@@ -11,6 +15,8 @@ import { learnRoutes } from './member/learn'
 import { liveRoutes } from './member/live'
 import { mediaRoutes } from './member/media'
 import { questionRoutes } from './member/questions'
+import { safetyRoutes } from './member/safety'
+import { uploadRoutes } from './member/uploads'
 import type { Routes } from './routes'
 import { webRoutes } from './web'
 
@@ -33,5 +39,11 @@ export const areas: Routes[] = [
   adminLiveRoutes,
 
   questionRoutes,
+  inboxRoutes,
   communityRoutes,
+  commentRoutes,
+  uploadRoutes,
+  safetyRoutes,
+  moderationRoutes,
+  deletionRoutes,
 ]

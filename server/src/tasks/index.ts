@@ -3,6 +3,8 @@ import { checkDueTokens } from '../gate/due-checks'
 import { forgetRoutineChecks } from '../gate/history'
 import { markRefunds } from '../gate/refunds'
 import { forgetExpiredLogins } from '../services/accounts/logins'
+import { eraseDueAccounts } from '../services/deletion/erasure'
+import { stopDueRenewals } from '../services/deletion/renewals'
 import { sweepFiles } from '../services/files/sweep'
 import { forgetLapsedWindows } from '../services/rate-limits'
 import type { Task } from './task'
@@ -13,6 +15,8 @@ export const tasks: Task[] = [
   { name: 'store-checks', cron: '* * * * *', run: checkDueTokens },
   // Every fourth minute, so that the list is read and its tokens rechecked within five.
   { name: 'refunds', cron: '*/4 * * * *', run: markRefunds },
+  { name: 'stop-renewals', cron: '* * * * *', run: stopDueRenewals },
+  { name: 'erasure', cron: '*/15 * * * *', run: eraseDueAccounts },
   { name: 'unused-files', cron: '*/10 * * * *', run: sweepFiles },
   {
     name: 'housekeeping',

@@ -33,6 +33,9 @@ export const users = pgTable(
     index('users_suspended')
       .on(user.createdAt, user.id)
       .where(sql`${user.suspendedAt} is not null`),
+    index()
+      .on(user.deletionRequestedAt)
+      .where(sql`${user.deletionRequestedAt} is not null`),
   ],
 )
 export type User = typeof users.$inferSelect

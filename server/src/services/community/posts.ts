@@ -1,20 +1,60 @@
-import type { PageQuery } from '@wlj/contract/pages'
+import { communityLimits, type PostEdit, type PostInput } from '@wlj/contract/community'
+import { and, eq, type SQL } from 'drizzle-orm'
 import type { Context } from '../../core/context'
-import { paginate } from '../../db/paging'
-import { eq, getTableColumns } from 'drizzle-orm'
-import { users } from '../../db/schema/accounts'
+import { found } from '../../core/errors'
+import { only } from '../../db/database'
 import { posts } from '../../db/schema/community'
+import { keepDailyLimit, lockAuthor, sentBefore } from '../authoring'
+import { attachFiles } from '../files/files'
+import { removeUnusedFiles } from '../files/sweep'
+import { findPost, notDeleted } from './feed'
+import { removePosts } from './removal'
 
-const withAuthor = {
-  ...getTableColumns(posts),
-  author: { id: users.id, displayName: users.displayName, headline: users.headline },
+const dailyLimit = {
+  table: posts,
+  perDay: communityLimits.postsPerDay,
+  refusal: `You can create at most ${communityLimits.postsPerDay} posts a day.`,
 }
 
-export const listPosts = ({ db }: Context, { cursor }: PageQuery) =>
-  paginate(db.select(withAuthor).from(posts).innerJoin(users, eq(users.id, posts.userId)), {
-    where: eq(posts.state, 'visible'),
-    by: [posts.createdAt, posts.id],
-    direction: 'desc',
-    timeOf: (post) => post.createdAt,
-    cursor,
+const hers = (userId: string, id: string) => and(eq(posts.id, id), eq(posts.userId, userId), notDeleted)
+
+export async function createPost(ctx: Context, userId: string, input: PostInput) {
+  const id = await ctx.db.transaction(async (tx) => {
+    await lockAuthor(tx, userId)
+    const earlier = await sentBefore(tx, posts, userId, input.clientId)
+    if (earlier) return earlier
+
+    const createdAt = ctx.clock.now()
+    await keepDailyLimit(tx, dailyLimit, userId, createdAt)
+    await attachFiles({ ...ctx, db: tx }, input.imageKeys, {
+      field: 'imageKeys',
+      purpose: 'post_image',
+      uploaderId: userId,
+    })
+    return only(
+      await tx
+        .insert(posts)
+        .values({ ...input, userId, createdAt })
+        .returning(),
+    ).id
   })
+  return findPost(ctx.db, userId, id, eq(posts.userId, userId))
+}
+
+/** Editing leaves a hidden post hidden. */
+export async function editPost({ db, clock }: Context, userId: string, id: string, edit: PostEdit) {
+  const [edited] = await db
+    .update(posts)
+    .set({ ...edit, editedAt: clock.now() })
+    .where(hers(userId, id))
+    .returning()
+  return findPost(db, userId, found(edited, 'post').id)
+}
+
+/** Takes its images and comments with it. */
+export async function removePost(ctx: Context, which: SQL | undefined) {
+  const [removed] = await ctx.db.transaction((tx) => removePosts(tx, which))
+  await removeUnusedFiles(ctx, found(removed, 'post').imageKeys)
+}
+
+export const deletePost = (ctx: Context, userId: string, id: string) => removePost(ctx, hers(userId, id))

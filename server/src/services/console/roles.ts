@@ -13,7 +13,7 @@ export const isActiveAdmin = and(
 )
 
 /** Changes to staff go one at a time, or two admins could demote each other at once. */
-const lockStaff = (tx: Database) => tx.execute(sql`select pg_advisory_xact_lock(hashtext('staff'))`)
+export const lockStaff = (tx: Database) => tx.execute(sql`select pg_advisory_xact_lock(hashtext('staff'))`)
 
 function changeAccount(db: Database, userId: string, change: Partial<Pick<User, 'role' | 'suspendedAt'>>) {
   return db.transaction(async (tx) => {
