@@ -3,6 +3,7 @@ import { createInstance } from 'i18next'
 import { account } from './en/account'
 import { common } from './en/common'
 import { community } from './en/community'
+import { drafts } from './en/drafts'
 import { expert } from './en/expert'
 import { gate } from './en/gate'
 import { jobs } from './en/jobs'
@@ -12,7 +13,7 @@ import { media } from './en/media'
 import { questions } from './en/questions'
 import { welcome } from './en/welcome'
 
-const en = { account, common, community, expert, gate, jobs, learn, live, media, questions, welcome }
+const en = { account, common, community, drafts, expert, gate, jobs, learn, live, media, questions, welcome }
 
 declare module 'i18next' {
   interface CustomTypeOptions {
