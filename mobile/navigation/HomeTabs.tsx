@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { Platform } from 'react-native'
+import { enableScreens } from 'react-native-screens'
 import { MoreScreen } from '@/components/features/account/MoreScreen'
 import { JobsScreen } from '@/components/features/jobs/JobsScreen'
 import { LearnScreen } from '@/components/features/learn/LearnScreen'
@@ -15,6 +17,9 @@ export type TabParams = {
   Media: undefined
   More: undefined
 }
+
+// Takes the hidden tabs out of the keyboard's reach. Phones have it on already.
+if (Platform.OS === 'web') enableScreens()
 
 const Tabs = createBottomTabNavigator<TabParams>()
 

@@ -12,6 +12,8 @@ import { tabBar } from '@/src/theme/tokens'
 
 export type TabLook = { icon: IconName; label: string }
 
+/** Five labels share one row, so they grow only a little with her text size. */
+const labelSize = { fontSize: 12, lineHeight: 18 }
 const slide = { damping: 24, stiffness: 260, mass: 0.8 }
 
 /** A floating capsule, with a pill that slides to the open tab. */
@@ -77,6 +79,7 @@ export function TabBar({
                     numberOfLines={1}
                     maxFontSizeMultiplier={1.2}
                     className="font-semibold"
+                    style={labelSize}
                   >
                     {look.label}
                   </Text>

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { Bone, Skeleton } from '@/components/ui/Skeleton'
+import { useStanding } from '@/src/gate/hooks'
 import { failedWith } from '@/src/services/api-error'
 import { Failure } from './Failure'
 import { BackHeader } from './Headers'
@@ -19,12 +20,13 @@ type Props<Data> = {
 /** A screen about one item. Until there is one, it shows a skeleton, the lock, or what went wrong. */
 export function Loaded<Data>({ query, title, children }: Props<Data>) {
   const data = useShown(query)
+  const unconfirmed = useStanding() === 'unconfirmed'
   const refused = failedWith(query.error, 'subscription_required')
   if (data !== undefined && !refused && !failedWith(query.error, 'not_found')) return children(data)
 
   function placeholder() {
     if (!query.isError || query.isFetching) return <DetailSkeleton />
-    return refused ? <LockNotice /> : <Failure error={query.error} retry={query.refetch} />
+    return refused || unconfirmed ? <LockNotice /> : <Failure error={query.error} retry={query.refetch} />
   }
   return <Screen header={<BackHeader title={title} />}>{placeholder()}</Screen>
 }

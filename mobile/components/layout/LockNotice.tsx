@@ -21,7 +21,7 @@ export function LockNotice({ room }: { room?: Room }) {
       role="status"
       className={classes('flex-row flex-wrap items-center gap-3 rounded-field p-4', tints[tone])}
     >
-      <View className={classes('grow gap-0.5', gives ? 'basis-40' : 'basis-full')}>
+      <View className={classes('grow gap-0.5', gives ? 'basis-32' : 'basis-full')}>
         <View className="flex-row items-center gap-2">
           <Icon name={icon} size={14} tone={tone} />
           <Text variant="label" tone={tone} className="shrink font-bold">

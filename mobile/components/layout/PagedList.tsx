@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button'
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState'
 import { CardSkeletons } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
-import { useVerdict } from '@/src/gate/hooks'
+import { useStanding } from '@/src/gate/hooks'
 import { t } from '@/src/i18n'
 import { failedWith } from '@/src/services/api-error'
 import { itemsOf, type AnyPage, type Listed } from '@/src/services/pages'
@@ -45,7 +45,7 @@ export function PagedList<P extends AnyPage>({
 }: Props<P>) {
   const padding = useContentPadding()
   const palette = usePalette()
-  const locked = useVerdict() === 'locked'
+  const unconfirmed = useStanding() === 'unconfirmed'
   const data = useShown(query)
   const items = useMemo(() => itemsOf(data), [data])
   const [pulling, setPulling] = useState(false)
@@ -65,9 +65,8 @@ export function PagedList<P extends AnyPage>({
       )
     if (!query.isError || query.isFetching) return skeleton ?? <CardSkeletons />
     if (failedWith(query.error, 'subscription_required')) return room ? null : <LockNotice />
-    return room && locked && failedWith(query.error, 'offline') ? null : (
-      <Failure error={query.error} retry={query.refetch} />
-    )
+    // The notice above already asks her to connect.
+    return room && unconfirmed ? null : <Failure error={query.error} retry={query.refetch} />
   }
 
   return (

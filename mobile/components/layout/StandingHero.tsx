@@ -1,5 +1,5 @@
 import { View } from 'react-native'
-import { Badge } from '@/components/ui/Badge'
+import { Badge, Fact } from '@/components/ui/Badge'
 import { Hero } from '@/components/ui/Cover'
 import { tints } from '@/components/ui/Icon'
 import { Bone, Skeleton } from '@/components/ui/Skeleton'
@@ -15,7 +15,7 @@ function usePlanName() {
   return status?.access && (plan === 'monthly' || plan === 'yearly') ? t(`gate.plans.${plan}`) : null
 }
 
-/** Her standing as a card: emerald when all is well, tinted when something needs her. */
+/** Her standing as a card: emerald when all is well, grey with no subscription, tinted when something needs her. */
 export function StandingHero({ explanation }: { explanation: Explanation | null }) {
   const planName = usePlanName()
   if (!explanation) {
@@ -26,7 +26,8 @@ export function StandingHero({ explanation }: { explanation: Explanation | null 
     )
   }
 
-  const { tone, icon, badge, title, hint } = explanation
+  const { remedy, icon, badge, title, hint } = explanation
+  const tone = remedy === 'plans' ? 'muted' : explanation.tone
   const well = tone === 'accent' || tone === 'staff'
   const content = (
     <>
@@ -34,7 +35,11 @@ export function StandingHero({ explanation }: { explanation: Explanation | null 
         <Text variant="overline" tone={well ? 'white' : tone}>
           {planName ?? t('account.subscription')}
         </Text>
-        <Badge tone={well ? 'white' : tone} icon={icon} label={badge} />
+        {well ? (
+          <Badge tone="white" icon={icon} label={badge} />
+        ) : (
+          <Fact tone={tone} icon={icon} label={badge} />
+        )}
       </View>
       <Text variant="title" tone={well ? 'white' : 'ink'}>
         {title}

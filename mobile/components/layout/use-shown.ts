@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
-import { useVerdict } from '@/src/gate/hooks'
+import { useStanding, useVerdict } from '@/src/gate/hooks'
 import { lockOf } from '@/src/services/pages'
 
 /**
@@ -11,6 +11,7 @@ export function useShown<Data>(
 ) {
   const verdict = useVerdict()
   const locked = lockOf(query.data)
-  const fresh = query.isFetchedAfterMount && !query.isError
+  // With no verdict to be had, the room's own answer is the only word there is.
+  const fresh = useStanding() === 'unheard' || (query.isFetchedAfterMount && !query.isError)
   return locked === undefined || fresh || verdict === (locked ? 'locked' : 'open') ? query.data : undefined
 }

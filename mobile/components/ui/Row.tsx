@@ -21,7 +21,7 @@ export function Row({ icon, title, hint, tone, trailing, onPress }: Props) {
     <>
       <IconCircle name={icon} tone={tone} />
       <View className="flex-1">
-        <Text tone={tone === 'danger' ? 'danger' : 'ink'} className="font-semibold">
+        <Text selectable={!onPress} tone={tone === 'danger' ? 'danger' : 'ink'} className="font-semibold">
           {title}
         </Text>
         {hint && (

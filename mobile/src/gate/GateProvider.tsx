@@ -5,14 +5,15 @@ import { t } from '@/src/i18n'
 import { createBilling, type Billing } from '@/src/platform/billing'
 import { haptics } from '@/src/platform/haptics'
 import { appSettingsQuery } from '@/src/services/account'
+import { onReconnect } from '@/src/services/connection'
 import { lockOf } from '@/src/services/pages'
 import type { ActiveLogin } from '@/src/stores/login'
 import { showToast } from '@/src/stores/toast'
 import { createGate, type Gate } from './gate'
 import { GateContext } from './hooks'
-import { dropPaidContent, dropPreviews } from './paid-cache'
+import { matchCacheTo } from './paid-cache'
 import { restorePurchases } from './restore'
-import { verdictOf } from './standing'
+import { verdictOf, type Verdict } from './standing'
 
 export function GateProvider({ login, children }: { login: ActiveLogin; children: ReactNode }) {
   const [gate] = useState(() => createGate(login))
@@ -43,13 +44,13 @@ function useBillingFor(gate: Gate): Billing | null | undefined {
   )
   useEffect(() => billing?.onChange(gate.receive), [billing, gate])
 
-  // The app may have died between the store taking her money and telling us. The store still knows.
+  // The app may have died, or lost its connection, between the store taking her money and telling us.
   const locked = useStore(gate.state, (state) => verdictOf(state) === 'locked' && state.unsent.length === 0)
-  const searched = useRef(false)
   useEffect(() => {
-    if (!billing || !locked || searched.current) return
-    searched.current = true
-    void restorePurchases(gate, billing)
+    if (!billing || !locked) return
+    const askStore = () => void restorePurchases(gate, billing)
+    askStore()
+    return onReconnect(askStore)
   }, [billing, gate, locked])
 
   return billing
@@ -60,13 +61,13 @@ function useCacheInStep(gate: Gate) {
   const client = useQueryClient()
   const restoring = useIsRestoring()
   const verdict = useStore(gate.state, verdictOf)
-  const applied = useRef(verdict)
+  const applied = useRef<Verdict>('unknown')
 
   // An effect, so that queries which are enabled only for members have been switched off first.
   useEffect(() => {
     if (restoring || verdict === 'unknown' || verdict === applied.current) return
+    void matchCacheTo(client, { locked: verdict === 'locked', changed: applied.current !== 'unknown' })
     applied.current = verdict
-    void (verdict === 'locked' ? dropPaidContent(client) : dropPreviews(client))
   }, [client, restoring, verdict])
 
   // Every room's answer carries the verdict, and is often the first to show that it changed.

@@ -1,9 +1,9 @@
-import type { Purchase } from '@wlj/contract/subscription'
+import type { Purchase, SubscriptionStatus } from '@wlj/contract/subscription'
 import { SECOND } from '@wlj/contract/time'
 import { createStore } from 'zustand'
 import { t } from '@/src/i18n'
 import { onForeground } from '@/src/platform/foreground'
-import { failedWith } from '@/src/services/api-error'
+import { ApiError, failedWith } from '@/src/services/api-error'
 import { onReconnect } from '@/src/services/connection'
 import { reportFailure } from '@/src/services/failures'
 import { subscriptionRequired } from '@/src/services/http'
@@ -14,7 +14,7 @@ import { createReceipts } from './receipts'
 import { standingOf, type GateState } from './standing'
 import { createStatusKeeper } from './status-keeper'
 
-/** How often the allowance is counted and an unsent purchase is tried again. */
+/** How often the allowance is counted and whatever got no answer is tried again. */
 export const tickInterval = 20 * SECOND
 
 const ignore = () => undefined
@@ -25,14 +25,20 @@ export type Gate = ReturnType<typeof createGate>
 export function createGate({ userId, storage, lifetime }: ActiveLogin) {
   const state = createStore<GateState>(() => ({ status: null, trusted: false, asked: false, unsent: [] }))
   const keeper = createStatusKeeper(state, storage)
-  let catchingUp: Promise<void> | null = null
 
-  async function verify(token: string) {
-    // A purchase that finishes after she signed out must not be sent as the next person.
-    if (lifetime.signal.aborted) throw new Error('Signed out')
-    return keeper.hear(() => subscriptionApi.verify(token))
+  async function ask<Status extends SubscriptionStatus>(call: () => Promise<Status>) {
+    // Work that outlives her login, such as a slow purchase, must not go on as the next person.
+    if (lifetime.signal.aborted) throw new ApiError({ code: 'abandoned', message: '' })
+    return keeper.hear(call)
   }
+  const verify = (token: string) => ask(() => subscriptionApi.verify(token))
   const receipts = createReceipts(state, userId, verify)
+  const resend = () => receipts.send().catch(ignore)
+
+  function storeKnowsHer() {
+    const reason = state.getState().status?.reason
+    return reason !== undefined && reason !== 'never_subscribed' && reason !== 'staff'
+  }
 
   /** With no word from the server, the allowance decides. */
   const fallBack = () => state.setState({ trusted: keeper.count(), asked: true })
@@ -40,7 +46,7 @@ export function createGate({ userId, storage, lifetime }: ActiveLogin) {
   /** Reads her status. A failure is a toast with Retry, and never a lock while the allowance lasts. */
   async function check() {
     try {
-      await keeper.hear(subscriptionApi.read)
+      await ask(subscriptionApi.read)
     } catch (error) {
       fallBack()
       if (!failedWith(error, 'offline', 'unauthenticated')) reportFailure(error, check)
@@ -48,19 +54,15 @@ export function createGate({ userId, storage, lifetime }: ActiveLogin) {
   }
 
   /** Resends what is unsent and has the server ask the store, without troubling her if that fails. */
-  function catchUp() {
-    const run = async () => {
-      await Promise.all([receipts.send().catch(ignore), keeper.hear(subscriptionApi.refresh).catch(check)])
-    }
-    return (catchingUp ??= run().finally(() => (catchingUp = null)))
-  }
+  const catchUp = () =>
+    Promise.all([resend(), storeKnowsHer() ? ask(subscriptionApi.refresh).catch(check) : check()])
 
   /** The same because she asked, so she is told how it went. */
   async function recheck() {
     const before = standingOf(state.getState())
     try {
       await receipts.send()
-      const { storeAnswered } = await keeper.hear(subscriptionApi.refresh)
+      const { storeAnswered } = await ask(subscriptionApi.refresh)
       if (standingOf(state.getState()) !== before) return
       if (storeAnswered) showToast(t('gate.unchanged'))
       else showToast(t('gate.storeSilent'), recheck)
@@ -72,13 +74,15 @@ export function createGate({ userId, storage, lifetime }: ActiveLogin) {
   /** Takes a purchase from `Billing`, however it arrived. */
   async function receive(purchase: Purchase) {
     await receipts.save(purchase)
-    await receipts.send().catch((error) => lifetime.signal.aborted || reportFailure(error, recheck))
+    await receipts.send().catch((error) => reportFailure(error, recheck))
   }
 
   function tick() {
     // The server is asked before a spent allowance locks anything, so a renewal never flashes a lock.
     if (state.getState().trusted && !keeper.count()) void check()
-    receipts.send().catch(ignore)
+    const standing = standingOf(state.getState())
+    if (standing === 'unheard' || standing === 'unconfirmed') ask(subscriptionApi.read).catch(ignore)
+    void resend()
   }
 
   function resume() {
@@ -89,10 +93,9 @@ export function createGate({ userId, storage, lifetime }: ActiveLogin) {
 
   async function launch() {
     await Promise.all([keeper.load(), receipts.loaded])
-    await Promise.all([check(), receipts.send().catch(ignore)])
-    const { status } = state.getState()
-    const storeKnowsHer = status && status.reason !== 'never_subscribed' && status.reason !== 'staff'
-    if (storeKnowsHer && !lifetime.signal.aborted) await keeper.hear(subscriptionApi.refresh).catch(ignore)
+    // Reading comes first, since it does not wait for the store.
+    await Promise.all([check(), resend()])
+    if (storeKnowsHer()) await ask(subscriptionApi.refresh).catch(ignore)
   }
 
   /** Returns the way to stop. */

@@ -1,8 +1,18 @@
 /** A window beside ours never hides the page, so regaining focus counts as returning too. */
 export function onForeground(listener: () => void) {
   const listening = new AbortController()
-  const whenVisible = () => document.visibilityState === 'visible' && listener()
-  document.addEventListener('visibilitychange', whenVisible, { signal: listening.signal })
-  window.addEventListener('focus', whenVisible, { signal: listening.signal })
-  return () => listening.abort()
+  let settling: ReturnType<typeof setTimeout>
+
+  // Switching tabs fires both events, and is one return.
+  function returned() {
+    clearTimeout(settling)
+    if (document.visibilityState === 'visible') settling = setTimeout(listener, 50)
+  }
+
+  document.addEventListener('visibilitychange', returned, { signal: listening.signal })
+  window.addEventListener('focus', returned, { signal: listening.signal })
+  return () => {
+    clearTimeout(settling)
+    listening.abort()
+  }
 }

@@ -30,7 +30,8 @@ async function request<Answer>(config: AxiosRequestConfig): Promise<Answer> {
     throw new ApiError({ code: 'offline', message: t('common.errors.offline') })
   }
   noteAnswer()
-  if (response.status < 300) return response.data
+  const isWebPage = String(response.headers['content-type']).startsWith('text/html')
+  if (response.status < 300 && !isWebPage) return response.data
 
   // Only our own server's word ends a login: a proxy's or a Wi-Fi portal's error page does not.
   const body = ErrorBody.safeParse(response.data).data

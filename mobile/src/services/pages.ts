@@ -35,9 +35,15 @@ export function itemsOf<P extends AnyPage>(data: InfiniteData<P> | undefined) {
   return [...new Map(items.map((item) => [item.id, item])).values()]
 }
 
+/** The server's answers in a query's data: a list's pages, one item, or none yet. */
+export function answersIn(data: unknown) {
+  if (isPaged(data)) return data.pages
+  return data === undefined ? [] : [data]
+}
+
 /** What the server's gate said in an answer, or in a list's newest page. Undefined if it is not gated. */
 export function lockOf(data: unknown): boolean | undefined {
-  const answer = isPaged(data) ? data.pages.at(-1) : data
+  const answer = answersIn(data).at(-1)
   return typeof answer === 'object' && answer !== null && 'locked' in answer
     ? answer.locked === true
     : undefined

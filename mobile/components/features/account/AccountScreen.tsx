@@ -3,7 +3,6 @@ import { LegalLinks } from '@/components/layout/LegalLinks'
 import { Screen } from '@/components/layout/Screen'
 import { confirm } from '@/components/ui/Confirm'
 import { Row, RowGroup } from '@/components/ui/Row'
-import { Text } from '@/components/ui/Text'
 import { t } from '@/src/i18n'
 import { signOut } from '@/src/services/account'
 import { useMe } from '@/src/services/me'
@@ -23,16 +22,7 @@ export function AccountScreen() {
       <Identity />
       <SubscriptionPanel />
       <RowGroup title={t('account.help')}>
-        <Row
-          icon="life-buoy"
-          title={t('account.supportCode')}
-          hint={t('account.supportHint')}
-          trailing={
-            <Text selectable variant="label" className="font-bold">
-              {supportCode}
-            </Text>
-          }
-        />
+        <Row icon="life-buoy" title={supportCode} hint={t('account.supportHint')} />
       </RowGroup>
       <RowGroup>
         <Row

@@ -4,12 +4,13 @@ import { useEffect, useEffectEvent } from 'react'
 import { Linking, View } from 'react-native'
 import { LegalLinks } from '@/components/layout/LegalLinks'
 import { RestoreButton } from '@/components/layout/RestoreButton'
-import type { ScreenProps } from '@/components/layout/routes'
+import { roomIcons, type ScreenProps } from '@/components/layout/routes'
 import { Screen } from '@/components/layout/Screen'
 import { StandingHero } from '@/components/layout/StandingHero'
 import { useExplanation } from '@/components/layout/use-explanation'
 import { Fact } from '@/components/ui/Badge'
 import { Button, IconButton } from '@/components/ui/Button'
+import { Row, RowGroup } from '@/components/ui/Row'
 import { Text } from '@/components/ui/Text'
 import { useGate, useSubscriptionStatus, useVerdict } from '@/src/gate/hooks'
 import { t } from '@/src/i18n'
@@ -26,8 +27,8 @@ export function PaywallScreen({ route: { params: wish }, navigation }: ScreenPro
 
   const open = useVerdict() === 'open'
   const leave = useEffectEvent(() => {
-    if (wish?.to && wish.to.screen !== 'Home')
-      navigation.dispatch(StackActions.replace(wish.to.screen, wish.to.params))
+    // Takes the Paywall's place, unless she came from that very screen.
+    if (wish?.to) navigation.dispatch(StackActions.popTo(wish.to.screen, wish.to.params))
     else navigation.goBack()
   })
   useEffect(() => {
@@ -65,7 +66,11 @@ export function PaywallScreen({ route: { params: wish }, navigation }: ScreenPro
       ) : (
         <>
           <StandingHero explanation={explanation} />
-          {wish?.name && <Fact icon="lock" label={t('gate.paywall.waiting', { name: wish.name })} />}
+          {wish?.name && (
+            <RowGroup>
+              <Row icon={roomIcons[wish.room]} title={wish.name} hint={t('gate.paywall.waiting')} />
+            </RowGroup>
+          )}
         </>
       )}
       <Benefits />

@@ -21,7 +21,7 @@ function percentSaved(plan: Plan, plans: Plan[]) {
 export function PlanTiles({ offer: { plans, chosen, choose } }: { offer: Offer }) {
   if (plans.data?.length) {
     return (
-      <View role="radiogroup" aria-label={t('gate.paywall.choose')} className="gap-2.5">
+      <View role="radiogroup" aria-label={t('gate.paywall.choose')} className="gap-4">
         {plans.data.map((plan) => (
           <PlanTile
             key={plan.period}
@@ -63,30 +63,28 @@ function PlanTile({ plan, saved, selected, onPress }: TileProps) {
       label={`${name}, ${plan.price} ${per}`}
       onPress={onPress}
       className={classes(
-        'flex-row items-center gap-3 rounded-field border-2 px-4 py-3.5',
+        'flex-row items-center gap-3 rounded-field border-2 p-4',
         selected ? 'border-accent-from bg-accent-tint' : 'border-line bg-card',
       )}
     >
+      {saved > 0 && (
+        <View className="absolute -top-3 left-12 rounded-full bg-accent-from px-2.5 py-0.5">
+          <Text variant="caption" tone="onAccent" className="font-bold">
+            {t('gate.paywall.saving', { percent: saved })}
+          </Text>
+        </View>
+      )}
       <Tick round on={selected} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
         <View className="max-w-full">
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Text variant="strong">{name}</Text>
-            {saved > 0 && (
-              <View className="rounded-full bg-accent-from px-2 py-0.5">
-                <Text variant="caption" tone="onAccent" className="font-bold">
-                  {t('gate.paywall.saving', { percent: saved })}
-                </Text>
-              </View>
-            )}
-          </View>
+          <Text variant="strong">{name}</Text>
           <Text variant="caption" tone="muted">
             {plan.period === 'year'
               ? t('gate.paywall.perMonth', { price: formatMoney(plan.priceMicros / 12e6, plan.currency) })
               : t('gate.paywall.flexible')}
           </Text>
         </View>
-        <View className="max-w-full items-end">
+        <View className="ml-auto max-w-full items-end">
           <Text variant="heading" className="text-xl">
             {plan.price}
           </Text>

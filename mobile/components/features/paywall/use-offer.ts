@@ -2,9 +2,11 @@ import { skipToken, useMutation, useQuery } from '@tanstack/react-query'
 import type { Plan } from '@wlj/contract/subscription'
 import { useState } from 'react'
 import { useGate } from '@/src/gate/hooks'
+import { restorePurchases } from '@/src/gate/restore'
 import { remedies, standingOf } from '@/src/gate/standing'
 import { t } from '@/src/i18n'
-import { reportFailure } from '@/src/services/failures'
+import { isRefusal } from '@/src/services/api-error'
+import { describeFailure, reportFailure } from '@/src/services/failures'
 import { showToast } from '@/src/stores/toast'
 
 export type Offer = ReturnType<typeof useOffer>
@@ -26,12 +28,18 @@ export function useOffer() {
     async mutationFn(productId: string) {
       // A Retry can outlive the offer, as when a failed purchase went through after all.
       if (!billing || remedies[standingOf(gate.state.getState())] !== 'plans') return
+      // A purchase whose answer was lost must be found, not made a second time.
+      const owned = await restorePurchases(gate, billing)
+      if (owned === 'restored' || owned === 'pending') return
+      if (owned === 'unreachable') throw new Error('The store cannot say what she owns')
+
       const purchase = await billing.purchase(productId)
       if (purchase) await gate.receive(purchase)
       else showToast(t('gate.purchaseCanceled'))
     },
     onError(error, productId): void {
-      reportFailure(error, () => buy.mutate(productId), t('gate.purchaseFailed'))
+      const message = isRefusal(error) ? describeFailure(error) : t('gate.purchaseFailed')
+      reportFailure(error, () => buy.mutate(productId), message)
     },
   })
 

@@ -6,8 +6,8 @@ export const gate = {
     live: 'A seat at live sessions with our experts.',
     jobs: 'See who is hiring, and apply.',
     media: 'Every article, podcast and video.',
-    questions: 'Ask anything and get an expert’s answer.',
-    community: 'Meet women worldwide and show your work.',
+    questions: 'Ask anything. An expert answers.',
+    community: 'Meet women and show your work.',
   },
   standing: {
     unheard: {
@@ -86,7 +86,7 @@ export const gate = {
     },
     andTheRest: 'And everything else in all six rooms.',
     choose: 'Choose a plan',
-    waiting: 'Then we take you to “{{name}}”.',
+    waiting: 'Opens as soon as this is settled.',
     included: 'What you get',
     month: { name: 'Monthly', per: 'a month' },
     year: { name: 'Yearly', per: 'a year' },
