@@ -1,8 +1,9 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import type { SubscriptionStatus } from '@wlj/contract/subscription'
 import type { Person } from './people'
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
+export const button = (within: Page | Locator, name: string | RegExp) =>
+  within.getByRole('button', { name, exact: true })
 
 /** Screens under the top one stay in the page, so only what she can see counts. */
 export const words = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true })

@@ -2,6 +2,7 @@ import { QueryClientProvider, useQuery } from '@tanstack/react-query'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import type { Me } from '@wlj/contract/account'
 import { useEffect, useState } from 'react'
+import { DeletionAddressScreen, DeletionPendingScreen } from '@/components/features/account/DeletionScreens'
 import { ProfileSetupScreen } from '@/components/features/account/ProfileSetupScreen'
 import { SuspendedScreen } from '@/components/features/account/SuspendedScreen'
 import { WelcomeScreen } from '@/components/features/welcome/WelcomeScreen'
@@ -12,6 +13,7 @@ import { CardSkeletons } from '@/components/ui/Skeleton'
 import { GateProvider } from '@/src/gate/GateProvider'
 import { useVerdict } from '@/src/gate/hooks'
 import { t } from '@/src/i18n'
+import { useDeletionAddress } from '@/src/platform/deletion-address'
 import { meQuery, signOut } from '@/src/services/account'
 import { accountClosed } from '@/src/services/http'
 import { MeContext } from '@/src/services/me'
@@ -71,6 +73,9 @@ function OnceKnown() {
 function HerScreens({ me }: { me: Me }) {
   const [isNew] = useState(!me.womanConfirmed)
   const open = useVerdict() === 'open'
+  const cameToDelete = useDeletionAddress()
+  if (me.deletionRequestedAt) return <DeletionPendingScreen requestedAt={me.deletionRequestedAt} />
+  if (cameToDelete) return <DeletionAddressScreen />
   if (me.suspendedAt) return <SuspendedScreen />
   if (!me.womanConfirmed) return <ProfileSetupScreen />
   return <MemberStack startOnPaywall={isNew && !open} />

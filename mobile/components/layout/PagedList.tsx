@@ -21,7 +21,7 @@ type Props<P extends AnyPage> = {
   query: UseInfiniteQueryResult<InfiniteData<P>>
   renderItem: (item: Listed<P>, previous: Listed<P> | undefined) => ReactElement
   /** Its action is Refresh unless one is given. */
-  empty: EmptyStateProps
+  empty: EmptyStateProps | ReactElement
   /** Makes this a room's list, with the notice that explains a lock or a failed payment. */
   room?: Room
   /** Stays at the top, such as a `BackHeader`. */
@@ -59,10 +59,8 @@ export function PagedList<P extends AnyPage>({
       void query.fetchNextPage()
   }
   function placeholder() {
-    if (data)
-      return (
-        <EmptyState action={{ label: t('common.refresh'), variant: 'tinted', onPress: pull }} {...empty} />
-      )
+    const refresh = { label: t('common.refresh'), variant: 'tinted', onPress: pull } as const
+    if (data) return 'title' in empty ? <EmptyState action={refresh} {...empty} /> : empty
     if (!query.isError || query.isFetching) return skeleton ?? <CardSkeletons />
     if (failedWith(query.error, 'subscription_required')) return room ? null : <LockNotice />
     // The notice above already asks her to connect.

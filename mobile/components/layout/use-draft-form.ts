@@ -11,7 +11,7 @@ type Options<Result> = {
   id?: string
   onSent(result: Result): void
   /** It could not be sent, and waits as "Not sent". Take her to the list that shows it. */
-  onKept(): void
+  onKept?(): void
 }
 
 const beingTyped = (kind: string) =>
@@ -59,7 +59,7 @@ export function useDraftForm<Values extends FieldValues, Output extends FieldVal
     send.mutate(undefined, {
       onSuccess(outcome) {
         if (outcome?.is === 'sent') options.onSent(outcome.result)
-        if (outcome?.is === 'kept') options.onKept()
+        if (outcome?.is === 'kept') options.onKept?.()
       },
     })
   })

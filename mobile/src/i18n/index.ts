@@ -3,6 +3,7 @@ import { createInstance } from 'i18next'
 import { account } from './en/account'
 import { common } from './en/common'
 import { community } from './en/community'
+import { deletion } from './en/deletion'
 import { drafts } from './en/drafts'
 import { expert } from './en/expert'
 import { gate } from './en/gate'
@@ -11,9 +12,25 @@ import { learn } from './en/learn'
 import { live } from './en/live'
 import { media } from './en/media'
 import { questions } from './en/questions'
+import { safety } from './en/safety'
 import { welcome } from './en/welcome'
 
-const en = { account, common, community, drafts, expert, gate, jobs, learn, live, media, questions, welcome }
+const en = {
+  account,
+  common,
+  community,
+  deletion,
+  drafts,
+  expert,
+  gate,
+  jobs,
+  learn,
+  live,
+  media,
+  questions,
+  safety,
+  welcome,
+}
 
 declare module 'i18next' {
   interface CustomTypeOptions {

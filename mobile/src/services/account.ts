@@ -26,3 +26,10 @@ export async function signOut() {
   client.delete('/auth/login', { headers }).catch(() => undefined)
   await endLogin()
 }
+
+/** The server ends all her logins, so only the phone is left to wipe. */
+export async function requestDeletion() {
+  const me = await http.post<Me>('/me/deletion')
+  await endLogin()
+  return me
+}

@@ -1,5 +1,6 @@
 import { BackHeader } from '@/components/layout/Headers'
 import { LegalLinks } from '@/components/layout/LegalLinks'
+import type { ScreenProps } from '@/components/layout/routes'
 import { Screen } from '@/components/layout/Screen'
 import { confirm } from '@/components/ui/Confirm'
 import { Row, RowGroup } from '@/components/ui/Row'
@@ -15,12 +16,22 @@ async function confirmSignOut() {
     await signOut()
 }
 
-export function AccountScreen() {
+export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account'>) {
   const { supportCode, email } = useMe()
   return (
     <Screen header={<BackHeader title={t('account.title')} />}>
       <Identity />
       <SubscriptionPanel />
+      <RowGroup title={t('account.profileAndPrivacy')}>
+        <Row icon="edit-2" title={t('account.editProfile')} onPress={() => navigate('EditProfile')} />
+        <Row icon="shield" title={t('safety.blockedPeople')} onPress={() => navigate('Blocked')} />
+        <Row
+          icon="trash-2"
+          tone="danger"
+          title={t('deletion.request')}
+          onPress={() => navigate('Deletion')}
+        />
+      </RowGroup>
       <RowGroup title={t('account.help')}>
         <Row icon="life-buoy" title={supportCode} hint={t('account.supportHint')} />
       </RowGroup>

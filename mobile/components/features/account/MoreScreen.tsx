@@ -5,16 +5,29 @@ import { Screen } from '@/components/layout/Screen'
 import { Card } from '@/components/ui/Card'
 import { Row, RowGroup } from '@/components/ui/Row'
 import { t } from '@/src/i18n'
+import { useMe } from '@/src/services/me'
 import { Identity } from './Identity'
 
 export function MoreScreen() {
   const { navigate } = useNavigation()
+  const { role } = useMe()
   return (
     <Screen>
       <TitleHeader eyebrow={t('account.moreEyebrow')} title={t('common.more')} icon="grid" />
       <Card>
         <Identity />
       </Card>
+      {role === 'expert' && (
+        <RowGroup title={t('expert.mode')}>
+          <Row
+            icon="inbox"
+            tone="staff"
+            title={t('expert.inbox')}
+            hint={t('expert.inboxHint')}
+            onPress={() => navigate('Inbox')}
+          />
+        </RowGroup>
+      )}
       <RowGroup title={t('account.together')}>
         <Row
           icon={roomIcons.questions}

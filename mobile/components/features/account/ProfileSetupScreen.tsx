@@ -1,9 +1,11 @@
+import { View } from 'react-native'
 import { TitleHeader } from '@/components/layout/Headers'
 import { Screen } from '@/components/layout/Screen'
 import { Button } from '@/components/ui/Button'
 import { ToggleField } from '@/components/ui/form/ToggleField'
 import { t } from '@/src/i18n'
 import { signOut } from '@/src/services/account'
+import { DeletionButton } from './DeletionScreens'
 import { ProfileFields, useProfileForm } from './ProfileFields'
 
 export function ProfileSetupScreen() {
@@ -18,7 +20,10 @@ export function ProfileSetupScreen() {
         kind="checkbox"
         label={t('account.profile.woman')}
       />
-      <Button small variant="plain" label={t('account.signOut')} onPress={signOut} />
+      <View className="flex-row flex-wrap justify-center">
+        <Button small variant="plain" label={t('account.signOut')} onPress={signOut} />
+        <DeletionButton small variant="plain" />
+      </View>
     </Screen>
   )
 }

@@ -6,6 +6,7 @@ import { useSubscriptionStatus } from '@/src/gate/hooks'
 import { t } from '@/src/i18n'
 import { signOut } from '@/src/services/account'
 import { useMe } from '@/src/services/me'
+import { DeletionButton } from './DeletionScreens'
 
 export function SuspendedScreen() {
   const { supportCode } = useMe()
@@ -28,6 +29,7 @@ export function SuspendedScreen() {
         />
       )}
       <Button variant="outline" label={t('account.signOut')} onPress={signOut} />
+      <DeletionButton small variant="plain" />
     </Screen>
   )
 }

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button'
 import { Bone, Skeleton } from '@/components/ui/Skeleton'
 import { Text } from '@/components/ui/Text'
 import { t } from '@/src/i18n'
+import { useDeletionAddress } from '@/src/platform/deletion-address'
 import { askGoogleForIdToken } from '@/src/platform/google-sign-in'
 import { googleClientId } from '@/src/platform/settings'
 import { appSettingsQuery, signIn } from '@/src/services/account'
@@ -16,13 +17,14 @@ import { showToast } from '@/src/stores/toast'
 import { WelcomeArt } from './WelcomeArt'
 
 export function WelcomeScreen() {
+  const cameToDelete = useDeletionAddress()
   return (
     <Screen>
       <WelcomeArt />
       <View className="gap-3">
         <Badge label={t('common.appName')} />
-        <Text variant="display">{t('welcome.headline')}</Text>
-        <Text tone="muted">{t('welcome.statement')}</Text>
+        <Text variant="display">{t(cameToDelete ? 'deletion.title' : 'welcome.headline')}</Text>
+        <Text tone="muted">{t(cameToDelete ? 'deletion.signInFirst' : 'welcome.statement')}</Text>
       </View>
       <WaysIn />
       <LegalLinks />

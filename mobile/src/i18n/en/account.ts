@@ -8,6 +8,8 @@ export const account = {
   accountHint: 'Subscription, profile and sign out',
   roles: { expert: 'Expert', admin: 'Admin' },
   subscription: 'Subscription',
+  profileAndPrivacy: 'Profile and privacy',
+  editProfile: 'Edit profile',
   help: 'Help',
   supportHint: 'Your support code. Quote it if you write to us.',
   signOut: 'Sign out',

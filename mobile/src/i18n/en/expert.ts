@@ -1,1 +1,17 @@
-export const expert = {} as const
+export const expert = {
+  mode: 'Expert mode',
+  inbox: 'Expert inbox',
+  inboxHint: 'Claim and answer open questions',
+  oldestFirst: 'Oldest first',
+  emptyTitle: 'Nothing is waiting',
+  emptyHint: 'New questions from members appear here.',
+  claim: 'Claim',
+  yours: 'Claimed by you',
+  yoursUntil: 'Yours until {{time}}. Every member can read the answer.',
+  leaveNameOut: 'Leave her name out of it.',
+  anothers: 'Another expert has claimed this question.',
+  release: 'Put back in the inbox',
+  answer: 'Your answer',
+  send: 'Send and mark answered',
+  sent: 'Answer sent.',
+} as const

@@ -1,0 +1,25 @@
+export const deletion = {
+  request: 'Request data deletion',
+  title: 'Delete your data',
+  intro: 'This deletes the account {{account}}. It cannot be undone.',
+  atOnce: 'At once',
+  renewals: 'Your subscription stops renewing',
+  renewalsHint: 'We tell the store. Time you have paid for is not refunded.',
+  words: 'You are signed out everywhere',
+  wordsHint: 'Your posts, photos, comments and questions go, and your seats are freed.',
+  later: 'After {{days}} days',
+  erased: 'Everything else is erased',
+  erasedHint: 'Your profile, progress and certificates. Backups follow within 30 days of today.',
+  applications: 'Your applications are emptied',
+  applicationsHint: 'Your name, note, links and email are taken out of our records.',
+  keep: 'Keep my account',
+  confirmTitle: 'Delete your data?',
+  confirmHint:
+    'You are signed out, what you wrote is removed, and we tell the store to stop renewing your subscription. The rest is erased after {{days}} days. This cannot be undone.',
+  confirm: 'Delete my data',
+  requested: 'Your data is being deleted.',
+  signInFirst: 'To delete your data, first sign in with the account that you use in the app.',
+  pending: 'Deletion pending',
+  pendingHint:
+    'You asked on {{asked}}. Your data will be erased on {{erased}}. After that you can join again with a new account.',
+} as const
