@@ -1,5 +1,6 @@
 #!/usr/bin/env node
 import { printAdminLink } from './commands/admin-link'
+import { doctor } from './commands/doctor'
 import { runServer } from './commands/run-server'
 import { SetupError } from './core/errors'
 import { readSettings, type Settings } from './core/settings'
@@ -23,6 +24,7 @@ const commands = new Map<string, Command>(
       summary: 'Make someone an admin, and print her one-time link to the console',
       run: printAdminLink,
     },
+    doctor: { summary: 'Check the database, Google sign-in and Play, and say how to fix each', run: doctor },
   } satisfies Record<string, Command>),
 )
 

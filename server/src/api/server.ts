@@ -1,5 +1,6 @@
 import swagger from '@fastify/swagger'
 import { ErrorBody } from '@wlj/contract/errors'
+import { SECOND } from '@wlj/contract/time'
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify'
 import {
   jsonSchemaTransform,
@@ -25,6 +26,8 @@ export async function createApi(ctx: Context, areas: Routes[]): Promise<Api> {
     childLoggerFactory: (logger) => logger,
     trustProxy: ctx.settings.TRUSTED_PROXIES,
     bodyLimit,
+    // A request that reaches us while we stop is answered, rather than refused in a shape that is not ours.
+    return503OnClosing: false,
     routerOptions: { maxParamLength: 1000 },
     frameworkErrors: (error, request, reply) => void onError(error, request, reply),
   }).withTypeProvider<ZodTypeProvider>()
@@ -34,6 +37,7 @@ export async function createApi(ctx: Context, areas: Routes[]): Promise<Api> {
   api.setErrorHandler(onError)
   api.setNotFoundHandler(() => Promise.reject(nothingHere()))
   acceptJson(api)
+  closePromptly(api)
 
   api.addHook('onRequest', (_request, reply, next) => {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff')
@@ -46,6 +50,18 @@ export async function createApi(ctx: Context, areas: Routes[]): Promise<Api> {
   // Each area has a scope of its own, so its body parsers and plugins reach no other.
   for (const routes of areas) await api.register(async (scope) => routes(scope as Api, ctx))
   return api
+}
+
+/** Left alone, a connection that was busy when we began to stop is kept alive for over a minute. */
+function closePromptly(api: Api) {
+  api.addHook('preClose', async () => {
+    const { server } = api
+    if (!server.listening) return
+    const sweep = setInterval(() => server.closeIdleConnections(), 100)
+    // A video or an upload can take longer than a supervisor will wait.
+    const deadline = setTimeout(() => server.closeAllConnections(), 20 * SECOND)
+    server.once('close', () => [sweep, deadline].forEach(clearTimeout))
+  })
 }
 
 /** Many clients say "JSON" on every call, also when they send no body. */

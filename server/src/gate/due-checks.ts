@@ -1,5 +1,5 @@
 import { after, DAY, HOUR, MINUTE, SECOND } from '@wlj/contract/time'
-import { lt, sql } from 'drizzle-orm'
+import { lt, min, sql } from 'drizzle-orm'
 import type { Context } from '../core/context'
 import { longestDue } from '../db/claim'
 import { only } from '../db/database'
@@ -28,10 +28,10 @@ export async function checkDueTokens(ctx: Context, signal: AbortSignal) {
 
   while (true) {
     await ctx.clock.sleep(await reserveTime(ctx, SECOND), signal)
-    if (signal.aborted) return
+    if (signal.aborted) return ctx.clock.now()
 
     const checks = await claimBatch(ctx)
-    if (checks.length === 0) return
+    if (checks.length === 0) break
     const results = await Promise.all(
       checks.map((check) =>
         check().catch((err: unknown) => ctx.log.error({ err }, 'A token could not be checked')),
@@ -39,6 +39,8 @@ export async function checkDueTokens(ctx: Context, signal: AbortSignal) {
     )
     if (results.some((result) => result?.fault === 'over_quota')) await reserveTime(ctx, MINUTE)
   }
+  // A woman may be waiting on one of these, so they do not wait for the next minute's run.
+  return only(await ctx.db.select({ next: min(unverifiedTokens.retryAt) }).from(unverifiedTokens)).next
 }
 
 /** Books the next free stretch of the pace that all servers share, and returns the wait until it begins. */

@@ -31,10 +31,11 @@ export async function settleToken(
 export async function verifyPurchase(ctx: Context, userId: string, purchaseToken: string) {
   // Noted before asking: if the store is down, or we are killed, the purchase no longer depends on her phone.
   const now = ctx.clock.now()
+  const sent = { sentAt: now, retryAt: after(now, 15 * SECOND) }
   await ctx.db
     .insert(unverifiedTokens)
-    .values({ userId, purchaseToken, sentAt: now, retryAt: after(now, 15 * SECOND) })
-    .onConflictDoNothing()
+    .values({ userId, purchaseToken, ...sent })
+    .onConflictDoUpdate({ target: [unverifiedTokens.userId, unverifiedTokens.purchaseToken], set: sent })
 
   const result = await settleToken(ctx, userId, purchaseToken, 'verify')
   if (result.ownerId && result.ownerId !== userId) {
