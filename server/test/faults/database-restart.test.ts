@@ -1,12 +1,6 @@
 import { DAY } from '@wlj/contract/time'
-import { execFile } from 'node:child_process'
-import { once } from 'node:events'
-import { chmod, mkdtemp, rm } from 'node:fs/promises'
-import net from 'node:net'
-import { tmpdir } from 'node:os'
-import path from 'node:path'
-import { promisify } from 'node:util'
 import { expect, onTestFinished, test } from 'vitest'
+import { startCluster } from '../../../scripts/lib/cluster'
 import { scratchFolder } from '../support/database'
 import { startMockPlay } from '../support/mock-play'
 import { startProcess } from '../support/process'
@@ -14,35 +8,11 @@ import { startProcess } from '../support/process'
 const binaries = process.env.PG_BIN
 const patiently = { timeout: 60_000, interval: 100 }
 
-/** A cluster of this test's own, since it is going to be stopped. PostgreSQL does not run as root. */
-async function startCluster() {
-  const folder = await mkdtemp(path.join(tmpdir(), 'wlj-cluster-'))
-  await chmod(folder, 0o777)
-  const run = (program, ...words) => {
-    const command = [path.join(binaries, program), '-D', path.join(folder, 'data'), ...words]
-    const [file, ...rest] =
-      process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--', ...command] : command
-    return promisify(execFile)(file, rest, { cwd: folder })
-  }
-  const probe = net.createServer().listen(0, '127.0.0.1')
-  await once(probe, 'listening')
-  const { port } = probe.address()
-  probe.close()
-
-  const start = () =>
-    run('pg_ctl', 'start', '-w', '-l', path.join(folder, 'log'), '-o', `-p ${port} -k ${folder}`)
-  const stop = (mode) => run('pg_ctl', 'stop', '-m', mode)
-  await run('initdb', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '--no-sync')
-  await start()
-  onTestFinished(() => stop('immediate').finally(() => rm(folder, { recursive: true })))
-  return { start, stop, url: `postgres://postgres@127.0.0.1:${port}/postgres` }
-}
-
 test.runIf(binaries)(
   'PostgreSQL restarts under load: callers get 503, nobody is signed out or locked, and tasks resume',
   async () => {
-    const [cluster, play] = [await startCluster(), await startMockPlay()]
-    onTestFinished(play.close)
+    const [cluster, play] = [await startCluster(binaries), await startMockPlay()]
+    onTestFinished(() => Promise.all([play.close(), cluster.dispose()]))
     const server = await startProcess('demo', {
       DATABASE_URL: cluster.url,
       DATA_DIR: await scratchFolder(),
