@@ -16,7 +16,7 @@ declare module 'fastify' {
   }
 }
 
-const capacityBytes = 64 * 1024 * 1024
+const capacityBytes = 40 * 1024 * 1024
 
 /**
  * Keeps serialised catalogue pages. It sits behind the gate and is keyed by the verdict and by the
