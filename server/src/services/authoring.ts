@@ -1,7 +1,7 @@
 import { after, DAY } from '@wlj/contract/time'
 import { and, eq, gte } from 'drizzle-orm'
 import { found, Refusal } from '../core/errors'
-import type { Database } from '../db/database'
+import { only, type Database } from '../db/database'
 import { users } from '../db/schema/accounts'
 import type { comments, posts } from '../db/schema/community'
 import type { questions } from '../db/schema/questions'
@@ -9,24 +9,29 @@ import type { questions } from '../db/schema/questions'
 type Written = typeof posts | typeof comments | typeof questions
 
 /**
- * Takes her turn to write, until the transaction ends. Her other requests wait behind it, so a
- * limit holds however many arrive at once, and nothing slips in behind her request for deletion.
+ * Runs `write` and returns the id of what it made, or of what an earlier try with this `clientId` made.
+ * Her other writes wait behind it, so a limit holds however many arrive at once, and nothing slips in
+ * behind her request for deletion.
  */
-export async function lockAuthor(tx: Database, userId: string) {
-  const [author] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update')
-  if (found(author, 'account').deletionRequestedAt)
-    throw new Refusal('deletion_pending', 'This account is being deleted.')
-}
+export const writeOnce = (
+  db: Database,
+  table: Written,
+  { userId, clientId }: { userId: string; clientId?: string },
+  write: (tx: Database) => Promise<{ id: string }[]>,
+) =>
+  db.transaction(async (tx) => {
+    const [author] = await tx.select().from(users).where(eq(users.id, userId)).for('no key update')
+    if (found(author, 'account').deletionRequestedAt)
+      throw new Refusal('deletion_pending', 'This account is being deleted.')
 
-/** The id of what an earlier try with this `clientId` made, if it got through. */
-export async function sentBefore(tx: Database, table: Written, userId: string, clientId?: string) {
-  if (!clientId) return undefined
-  const [row] = await tx
-    .select({ id: table.id })
-    .from(table)
-    .where(and(eq(table.userId, userId), eq(table.clientId, clientId)))
-  return row?.id
-}
+    const [earlier] = clientId
+      ? await tx
+          .select({ id: table.id })
+          .from(table)
+          .where(and(eq(table.userId, userId), eq(table.clientId, clientId)))
+      : []
+    return (earlier ?? only(await write(tx))).id
+  })
 
 export interface DailyLimit {
   table: Written
@@ -34,7 +39,7 @@ export interface DailyLimit {
   refusal: string
 }
 
-/** Call it under `lockAuthor`. The day is the UTC day. */
+/** Call it inside `writeOnce`. The day is the UTC day. */
 export async function keepDailyLimit(
   tx: Database,
   { table, perDay, refusal }: DailyLimit,

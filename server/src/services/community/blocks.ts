@@ -1,5 +1,5 @@
 import type { PageQuery } from '@wlj/contract/pages'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, isNull, sql } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import type { Context } from '../../core/context'
 import { found, Refusal } from '../../core/errors'
@@ -31,7 +31,7 @@ export const listBlocked = ({ db }: Context, blockerId: string, { cursor }: Page
       .from(blocks)
       .innerJoin(users, eq(users.id, blocks.blockedId)),
     {
-      where: eq(blocks.blockerId, blockerId),
+      where: and(eq(blocks.blockerId, blockerId), isNull(users.deletionRequestedAt)),
       by: [blocks.createdAt, blocks.blockedId],
       direction: 'desc',
       timeOf: (blocked) => blocked.blockedAt,

@@ -3,12 +3,12 @@ import type { PageQuery } from '@wlj/contract/pages'
 import { and, eq, getTableColumns } from 'drizzle-orm'
 import type { Context } from '../../core/context'
 import { found } from '../../core/errors'
-import { only, type Database } from '../../db/database'
+import type { Database } from '../../db/database'
 import { paginate } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { comments, posts } from '../../db/schema/community'
 import { person } from '../accounts/people'
-import { lockAuthor, sentBefore } from '../authoring'
+import { writeOnce } from '../authoring'
 import { notBlocked } from './blocks'
 import { findPost, lockPost } from './feed'
 import { removeComments } from './removal'
@@ -48,25 +48,23 @@ export const listOwnComments = ({ db }: Context, userId: string, { cursor }: Pag
     cursor,
   })
 
-export const addComment = ({ db, clock }: Context, userId: string, postId: string, input: CommentInput) =>
-  db.transaction(async (tx) => {
-    await lockAuthor(tx, userId)
-    const earlier = await sentBefore(tx, comments, userId, input.clientId)
-    if (earlier) return findComment(tx, userId, earlier)
-
+export async function addComment(
+  { db, clock }: Context,
+  userId: string,
+  postId: string,
+  input: CommentInput,
+) {
+  const comment = { ...input, postId, userId, createdAt: clock.now() }
+  const id = await writeOnce(db, comments, comment, async (tx) => {
     const { commentCount } = await lockPost(tx, userId, postId)
-    const { id } = only(
-      await tx
-        .insert(comments)
-        .values({ ...input, postId, userId, createdAt: clock.now() })
-        .returning(),
-    )
     await tx
       .update(posts)
       .set({ commentCount: commentCount + 1 })
       .where(eq(posts.id, postId))
-    return findComment(tx, userId, id)
+    return tx.insert(comments).values(comment).returning()
   })
+  return findComment(db, userId, id)
+}
 
 export async function editComment({ db, clock }: Context, userId: string, id: string, { text }: CommentEdit) {
   const [edited] = await db

@@ -2,9 +2,8 @@ import { communityLimits, type PostEdit, type PostInput } from '@wlj/contract/co
 import { and, eq, type SQL } from 'drizzle-orm'
 import type { Context } from '../../core/context'
 import { found } from '../../core/errors'
-import { only } from '../../db/database'
 import { posts } from '../../db/schema/community'
-import { keepDailyLimit, lockAuthor, sentBefore } from '../authoring'
+import { keepDailyLimit, writeOnce } from '../authoring'
 import { attachFiles } from '../files/files'
 import { removeUnusedFiles } from '../files/sweep'
 import { findPost, notDeleted } from './feed'
@@ -19,24 +18,15 @@ const dailyLimit = {
 const hers = (userId: string, id: string) => and(eq(posts.id, id), eq(posts.userId, userId), notDeleted)
 
 export async function createPost(ctx: Context, userId: string, input: PostInput) {
-  const id = await ctx.db.transaction(async (tx) => {
-    await lockAuthor(tx, userId)
-    const earlier = await sentBefore(tx, posts, userId, input.clientId)
-    if (earlier) return earlier
-
-    const createdAt = ctx.clock.now()
-    await keepDailyLimit(tx, dailyLimit, userId, createdAt)
+  const post = { ...input, userId, createdAt: ctx.clock.now() }
+  const id = await writeOnce(ctx.db, posts, post, async (tx) => {
+    await keepDailyLimit(tx, dailyLimit, userId, post.createdAt)
     await attachFiles({ ...ctx, db: tx }, input.imageKeys, {
       field: 'imageKeys',
       purpose: 'post_image',
       uploaderId: userId,
     })
-    return only(
-      await tx
-        .insert(posts)
-        .values({ ...input, userId, createdAt })
-        .returning(),
-    ).id
+    return tx.insert(posts).values(post).returning()
   })
   return findPost(ctx.db, userId, id, eq(posts.userId, userId))
 }

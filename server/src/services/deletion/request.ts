@@ -4,6 +4,7 @@ import { found, Refusal } from '../../core/errors'
 import type { Database } from '../../db/database'
 import { logins, signInLinks, users } from '../../db/schema/accounts'
 import { files } from '../../db/schema/files'
+import { chatMessages } from '../../db/schema/live'
 import { questions } from '../../db/schema/questions'
 import { findUser } from '../accounts/accounts'
 import { leaveCommunity } from '../community/removal'
@@ -19,6 +20,7 @@ export async function withdraw(tx: Database, userId: string) {
   await removeQuestions(tx, eq(questions.userId, userId))
   await releaseClaims(tx, userId)
   await freeSeats(tx, userId)
+  await tx.delete(chatMessages).where(eq(chatMessages.userId, userId))
 }
 
 /** What an admin uploaded for the catalogue is the platform's, and stays. */

@@ -9,8 +9,11 @@ import { person } from '../accounts/people'
 
 const sameTarget = sql`from ${reports} as other where other.target_id = ${reports.targetId}`
 
-/** Each thing stands in the queue once, at the place of its first report. */
-const isFirstReport = sql`${reports.id} = (select other.id ${sameTarget} order by other.created_at, other.id limit 1)`
+/**
+ * Each thing stands in the queue once, at the place of its first report. With the comparison outside
+ * the subquery, the planner expects almost no matches and reads every report.
+ */
+const isFirstReport = sql`(select other.id = ${reports.id} ${sameTarget} order by other.created_at, other.id limit 1)`
 
 const reported = {
   id: reports.id,

@@ -2,9 +2,9 @@ import { questionLimits, type QuestionInput } from '@wlj/contract/questions'
 import { and, eq, type SQL } from 'drizzle-orm'
 import type { Context } from '../../core/context'
 import { found } from '../../core/errors'
-import { isAnyOf, only, type Database } from '../../db/database'
+import { isAnyOf, type Database } from '../../db/database'
 import { answers, questions } from '../../db/schema/questions'
-import { keepDailyLimit, lockAuthor, sentBefore } from '../authoring'
+import { keepDailyLimit, writeOnce } from '../authoring'
 import { forgetReports } from '../moderation/reports'
 import { askedBy, findOwnQuestion, findQuestion, notRemoved, type Reader } from './reading'
 
@@ -17,20 +17,10 @@ const dailyLimit = {
 export const unclaimed = { claimedBy: null, claimedAt: null }
 
 export async function ask(ctx: Context, asker: Reader, input: QuestionInput) {
-  const { userId } = asker
-  const id = await ctx.db.transaction(async (tx) => {
-    await lockAuthor(tx, userId)
-    const earlier = await sentBefore(tx, questions, userId, input.clientId)
-    if (earlier) return earlier
-
-    const createdAt = ctx.clock.now()
-    await keepDailyLimit(tx, dailyLimit, userId, createdAt)
-    return only(
-      await tx
-        .insert(questions)
-        .values({ ...input, userId, createdAt })
-        .returning(),
-    ).id
+  const question = { ...input, userId: asker.userId, createdAt: ctx.clock.now() }
+  const id = await writeOnce(ctx.db, questions, question, async (tx) => {
+    await keepDailyLimit(tx, dailyLimit, asker.userId, question.createdAt)
+    return tx.insert(questions).values(question).returning()
   })
   return findQuestion(ctx, asker, id)
 }

@@ -1,7 +1,7 @@
 import type { PageQuery } from '@wlj/contract/pages'
 import { claimLife, type AnswerInput } from '@wlj/contract/questions'
 import { after } from '@wlj/contract/time'
-import { and, eq, inArray, lte, or, type SQL } from 'drizzle-orm'
+import { and, eq, inArray, lte, or, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../core/context'
 import { Refusal } from '../../core/errors'
 import type { Database } from '../../db/database'
@@ -11,14 +11,12 @@ import { findQuestion, listQuestions, notRemoved, type Reader } from './reading'
 
 const unanswered = inArray(questions.state, ['open', 'claimed'])
 
-const claimable = (now: Date) =>
-  and(unanswered, or(eq(questions.state, 'open'), lte(questions.claimedAt, after(now, -claimLife))))
-
-const claimedBy = (expertId: string) => and(eq(questions.state, 'claimed'), eq(questions.claimedBy, expertId))
+/** An open question has no claim time. Asking for its state again would make the planner expect too few rows. */
+const free = (now: Date) => sql`coalesce(${lte(questions.claimedAt, after(now, -claimLife))}, true)`
 
 /** What she can take, and what she has taken, oldest first. */
 export function listInbox(ctx: Context, expert: Reader, query: PageQuery) {
-  const waiting = and(unanswered, or(claimable(ctx.clock.now()), claimedBy(expert.userId)))
+  const waiting = and(unanswered, or(free(ctx.clock.now()), eq(questions.claimedBy, expert.userId)))
   return listQuestions(ctx, expert, query, waiting, 'asc')
 }
 
@@ -39,7 +37,7 @@ export async function claim(ctx: Context, expert: Reader, id: string) {
   await ctx.db
     .update(questions)
     .set({ state: 'claimed', claimedBy: expert.userId, claimedAt: now })
-    .where(and(eq(questions.id, id), claimable(now)))
+    .where(and(eq(questions.id, id), unanswered, free(now)))
 
   const question = await findInboxQuestion(ctx, expert, id)
   if (!question.claimEndsAt) throw new Refusal('conflict', obstacles[question.state])
@@ -50,7 +48,7 @@ export async function releaseClaims(db: Database, expertId: string, which?: SQL)
   await db
     .update(questions)
     .set({ state: 'open', ...unclaimed })
-    .where(and(which, claimedBy(expertId)))
+    .where(and(which, eq(questions.state, 'claimed'), eq(questions.claimedBy, expertId)))
 }
 
 export async function release(ctx: Context, expert: Reader, id: string) {
