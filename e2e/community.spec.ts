@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import type { CommentPage, OwnPostPage, Post } from '@wlj/contract/community'
 import { expect, signInAs, test, type Person } from './support'
-import { button, atTheStore, visit, words } from './support/gate'
+import { button, atTheStore, storedOnPhone, visit, words } from './support/gate'
 import {
   cardOf,
   choosePhotos,
@@ -99,7 +99,7 @@ test('check 11: a post sent in airplane mode waits as "Not sent", and Retry publ
   await page.reload()
   await visit(page, 'Community')
   await expectPictures(draftCard(page), [1600, 1600])
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/base64|blob:/)
+  expect(await storedOnPhone(page)).not.toMatch(/base64|blob:/)
   expect(await postsOf(her)).toEqual([])
 
   await button(draftCard(page), 'Retry').click()

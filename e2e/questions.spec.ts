@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test'
 import type { OwnQuestionPage, Question } from '@wlj/contract/questions'
 import { expect, signInAs, test } from './support'
-import { button, visit, words } from './support/gate'
+import { button, storedOnPhone, visit, words } from './support/gate'
 import { draftCard, field, tap, unique } from './support/together'
 
 async function writeQuestion(page: Page, title: string) {
@@ -25,7 +25,7 @@ test('check 7: an anonymous question shows no name to another member, and the as
   await visit(page, 'Questions')
   await writeQuestion(page, title)
   await expect(page.getByRole('switch', { name: 'Anonymous to community' })).toBeChecked()
-  await expect(words(page, 'Experts and admins still see your name')).toBeVisible()
+  await expect(words(page, 'Experts and admins always see your name')).toBeVisible()
   await tap(page, 'Send question')
   await expect(button(page, title)).toContainText('Waiting for an expert')
 
@@ -120,4 +120,6 @@ test('she closes her question, and deletes it', async ({ page, people }) => {
 
   await tap(page, 'Question options', 'Delete', 'Delete')
   await expect(words(page, 'You have not asked anything yet')).toBeVisible()
+  await tap(page, 'Everyone')
+  await expect.poll(() => storedOnPhone(page)).not.toContain(title)
 })

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import type { ReportTarget } from '@wlj/contract/moderation'
 import type { Person } from '@wlj/contract/people'
 import { useState } from 'react'
@@ -33,6 +33,7 @@ type Props = {
 /** Edit and Delete on what is hers; Report and Block on anyone else's. */
 export function ItemMenu({ type, item: { id, mine, author, anonymous }, remove, onEdit, onGone }: Props) {
   const [sheet, setSheet] = useState<'menu' | 'report'>()
+  const client = useQueryClient()
   const refresh = useRefreshWords()
   const change = useMutation({
     mutationFn: ({ call }: { call: () => Promise<unknown>; done: string }) => call(),
@@ -42,10 +43,15 @@ export function ItemMenu({ type, item: { id, mine, author, anonymous }, remove, 
     },
   })
 
+  /** The copy kept for offline goes too. */
+  async function removeEverywhere() {
+    await remove(id)
+    client.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(id) })
+  }
   async function confirmDelete() {
     const question = { title: t(`safety.${type}.deleteTitle`), message: t(`safety.${type}.deleteHint`) }
     if (await confirm({ ...question, action: t('safety.delete'), destructive: true }))
-      change.mutate({ call: () => remove(id), done: t(`safety.${type}.deleted`) }, { onSuccess: onGone })
+      change.mutate({ call: removeEverywhere, done: t(`safety.${type}.deleted`) }, { onSuccess: onGone })
   }
   async function confirmBlock({ id: userId, displayName: name }: Person) {
     const question = { title: t('safety.blockTitle', { name }), message: t('safety.blockHint') }

@@ -3,7 +3,7 @@ import { DraftScreen } from '@/components/layout/Drafts'
 import type { ScreenProps } from '@/components/layout/routes'
 import { useDraftForm } from '@/components/layout/use-draft-form'
 import { t } from '@/src/i18n'
-import { PhotosField } from './PhotosField'
+import { PhotosField, useAddingPhotos } from './PhotosField'
 import { postDrafts } from './post-drafts'
 import { PostFields } from './PostFields'
 
@@ -16,8 +16,13 @@ export function ComposeScreen({ route, navigation }: ScreenProps<'Compose'>) {
   )
   const { control } = writing.form
   const { field: photos } = useController({ control, name: 'photos' })
+  const adding = useAddingPhotos()
   return (
-    <DraftScreen title={t('community.newPost')} action={t('community.publish')} writing={writing}>
+    <DraftScreen
+      title={t('community.newPost')}
+      action={t('community.publish')}
+      writing={{ ...writing, sending: writing.sending || adding }}
+    >
       <PostFields control={control} kind="kind" text="text" />
       <PhotosField photos={photos.value} onChange={photos.onChange} />
     </DraftScreen>

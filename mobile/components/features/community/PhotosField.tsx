@@ -1,8 +1,8 @@
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query'
 import { communityLimits } from '@wlj/contract/community'
 import { Image } from 'expo-image'
 import { ActivityIndicator, Linking, View } from 'react-native'
-import { Button, IconButton } from '@/components/ui/Button'
+import { Button } from '@/components/ui/Button'
 import { Field } from '@/components/ui/form/Field'
 import { Icon } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
@@ -28,6 +28,10 @@ export function KeptPhoto({ name, size, label }: { name: string; size: number; l
 }
 
 const most = communityLimits.images
+const mutationKey = ['pick-photos']
+
+/** Shrinking photos takes a cheap phone some seconds, and a post sent meanwhile would go without them. */
+export const useAddingPhotos = () => useIsMutating({ mutationKey }) > 0
 
 export function PhotosField({
   photos,
@@ -38,6 +42,7 @@ export function PhotosField({
 }) {
   const palette = usePalette()
   const pick = useMutation({
+    mutationKey,
     mutationFn: () => pickPhotos(most - photos.length),
     onSuccess: ({ names }) => onChange([...photos, ...names]),
     meta: { quiet: true },
@@ -63,14 +68,18 @@ export function PhotosField({
           const label = t('community.photos.one', { number: index + 1 })
           return (
             <View key={name}>
-              <KeptPhoto name={name} size={108} label={label} />
-              <View className="absolute right-1 top-1">
-                <IconButton
-                  icon="x"
+              <KeptPhoto name={name} size={80} label={label} />
+              <View className="absolute right-0 top-0">
+                <Touchable
                   label={t('common.remove', { name: label })}
                   disabled={pick.isPending}
                   onPress={() => remove(name)}
-                />
+                  className="h-11 w-11 items-end p-1.5"
+                >
+                  <View className="rounded-full bg-black/60 p-1">
+                    <Icon name="x" size={16} tone="white" />
+                  </View>
+                </Touchable>
               </View>
             </View>
           )
@@ -80,7 +89,7 @@ export function PhotosField({
             label={t('community.photos.add')}
             disabled={pick.isPending}
             onPress={() => pick.mutate()}
-            className="min-h-[108px] min-w-[108px] items-center justify-center gap-1.5 rounded-row bg-accent-tint p-2"
+            className="min-h-20 min-w-20 items-center justify-center gap-1.5 rounded-row bg-accent-tint p-2"
           >
             {pick.isPending ? (
               <ActivityIndicator color={palette.accent} />

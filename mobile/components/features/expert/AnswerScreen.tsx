@@ -97,7 +97,7 @@ function Answering({ question, until }: { question: InboxQuestion; until: string
   )
   const time = formatMoment(until, { weekday: 'long', hour: 'numeric', minute: '2-digit' })
   return (
-    <DraftScreen title={t('questions.question')} action={t('expert.send')} writing={writing}>
+    <DraftScreen title={t('expert.answerTitle')} action={t('expert.send')} writing={writing}>
       <QuestionThread question={question} />
       <TextField
         multiline

@@ -47,7 +47,7 @@ export function AskScreen({ route, navigation }: ScreenProps<'Ask'>) {
         control={control}
         name="anonymous"
         label={t('questions.anonymousToCommunity')}
-        hint={t('questions.staffSeeName')}
+        hint={t('questions.anonymousHint')}
       />
     </DraftScreen>
   )

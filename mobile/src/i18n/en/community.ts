@@ -1,5 +1,5 @@
 export const community = {
-  eyebrow: 'Women around the world',
+  eyebrow: 'Women everywhere',
   views: { everyone: 'Everyone', posts: 'My posts', comments: 'My comments' },
   kinds: { self: 'About me', business: 'Business', idea: 'Idea', interest: 'Interest' },
   previews: {

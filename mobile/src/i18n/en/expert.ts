@@ -11,6 +11,7 @@ export const expert = {
   leaveNameOut: 'Leave her name out of it.',
   anothers: 'Another expert has claimed this question.',
   release: 'Put back in the inbox',
+  answerTitle: 'Answer',
   answer: 'Your answer',
   send: 'Send and mark answered',
   sent: 'Answer sent.',

@@ -25,7 +25,7 @@ export const questions = {
 
   ask: 'Ask',
   askTitle: 'Ask an expert',
-  whoReads: 'Every member can read your question and its answer.',
+  whoReads: 'Every member can read this. Experts and admins always see your name.',
   noEmergency: 'This is not an emergency service. If you are in danger, call your local emergency number.',
   topic: 'Topic',
   chooseTopic: 'Choose a topic',
@@ -46,6 +46,6 @@ export const questions = {
   body: 'Details',
   bodyExample: 'What should the expert know?',
   anonymousToCommunity: 'Anonymous to community',
-  staffSeeName: 'Experts and admins still see your name.',
+  anonymousHint: 'Members do not see who asked.',
   send: 'Send question',
 } as const
