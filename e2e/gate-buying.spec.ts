@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test'
 import type { LocalPurchases } from '@wlj/contract/local-store'
 import { expect, signInAs, test, type Person } from './support'
 import {
@@ -14,6 +15,11 @@ import {
 
 const purchasesOf = async (person: Person) =>
   (await person.get<LocalPurchases>('/local-store/purchases')).purchases
+
+async function subscribe(page: Page) {
+  await button(page, 'See plans').click()
+  await button(page, 'Subscribe').click()
+}
 
 test('check 1: a new account sets up a profile, skips the Paywall, and finds previews in every room', async ({
   page,
@@ -70,6 +76,23 @@ test('the Paywall names what she tapped, and sells the plan that she chose', asy
   expect(await statusOf(her)).toMatchObject({ productId: 'yearly' })
 })
 
+for (const room of ['Questions', 'Community'] as const) {
+  test(`after buying from a preview in ${room}, she lands on what she tapped`, async ({ page, people }) => {
+    const her = await people.visitor()
+    await signInAs(page, her)
+    await visit(page, room)
+    await previews(page).first().click()
+    await button(page, 'Subscribe').click()
+    await expect(words(page, 'You are in.')).toBeVisible()
+
+    const list = page.getByRole('heading', { name: room, exact: true })
+    await expect(words(page, await firstItemIn(room, her)).first()).toBeVisible()
+    await expect(list).toBeHidden()
+    await button(page, 'Back').click()
+    await expect(list).toBeVisible()
+  })
+}
+
 test('a cancelled or failed purchase changes nothing, and Retry buys', async ({ page, people }) => {
   const her = await people.visitor()
   await signInAs(page, her)
@@ -96,8 +119,7 @@ test('scenario 2: verify fails and the app is killed; the token is resent and no
   const her = await people.visitor()
   await signInAs(page, her)
   await page.route('**/subscriptions/verify', (route) => route.abort())
-  await button(page, 'See plans').click()
-  await button(page, 'Subscribe').click()
+  await subscribe(page)
   await expect(page.getByRole('heading', { name: 'Payment received, unlocking' })).toBeVisible()
   await expect(button(page, 'Subscribe')).toBeHidden()
 
@@ -124,8 +146,7 @@ test('scenario 2: the store takes her money but its answer is lost; Retry finds 
     await route.fetch()
     await route.fulfill({ status: 502, body: 'Bad gateway' })
   })
-  await button(page, 'See plans').click()
-  await button(page, 'Subscribe').click()
+  await subscribe(page)
   await button(page, 'Retry').click()
 
   await expect(words(page, 'You are in.')).toBeVisible()
@@ -139,8 +160,7 @@ test('scenario 3: a payment that clears after the Paywall closed unlocks every r
   const her = await people.visitor()
   await atTheStore(her, 'next-pending')
   await signInAs(page, her)
-  await button(page, 'See plans').click()
-  await button(page, 'Subscribe').click()
+  await subscribe(page)
   await expect(page.getByRole('heading', { name: 'Waiting for your payment' })).toBeVisible()
   await expect(button(page, 'Subscribe')).toBeHidden()
   await button(page, 'Close').click()
@@ -162,8 +182,7 @@ test('a pending payment that is dropped brings the plans back', async ({ page, p
   const her = await people.visitor()
   await atTheStore(her, 'next-pending')
   await signInAs(page, her)
-  await button(page, 'See plans').click()
-  await button(page, 'Subscribe').click()
+  await subscribe(page)
   await expect(page.getByRole('heading', { name: 'Waiting for your payment' })).toBeVisible()
 
   await atTheStore(her, 'abandon')
@@ -200,8 +219,7 @@ test('scenario 9: a second account on the same phone cannot restore the first on
 }) => {
   const [first, second] = [await people.visitor(), await people.visitor()]
   await signInAs(page, first)
-  await button(page, 'See plans').click()
-  await button(page, 'Subscribe').click()
+  await subscribe(page)
   await expect(words(page, 'You are in.')).toBeVisible()
   await signOut(page)
 

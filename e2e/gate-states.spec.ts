@@ -120,6 +120,24 @@ test('a lock that the app has not heard of shows as soon as a room is opened', a
   await expect(words(page, 'Your subscription has ended')).toBeVisible()
 })
 
+test('a paid route’s refusal opens the Paywall, and buying returns her to that screen', async ({
+  page,
+  people,
+}) => {
+  const her = await people.member()
+  const like = button(page, /^Like, /).first()
+  await signInAs(page, her)
+  await visit(page, 'Community')
+  await like.waitFor()
+  await atTheStore(her, 'refund')
+  await her.post('/subscriptions/refresh')
+
+  await like.click()
+  await button(page, 'Subscribe').click()
+  await expect(words(page, 'You are in.')).toBeVisible()
+  await expect(like).toBeVisible()
+})
+
 test('a store outage locks nobody', async ({ page, people }) => {
   const her = await people.member()
   await atTheStore(her, 'outage')

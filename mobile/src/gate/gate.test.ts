@@ -101,6 +101,14 @@ describe('the verdict', () => {
     expect(standings).toEqual(['renewing', 'renewing', 'renewing', 'unconfirmed'])
   })
 
+  test('a spent allowance opens nothing at launch, even for the moment before the server answers', async () => {
+    serverSaying('renewing')
+    await launch()
+    serverSaying('ended')
+    jest.setSystemTime(serverNow + 4 * DAY)
+    expect([...(await launch()).verdicts]).toEqual(['unknown', 'locked'])
+  })
+
   test('after a paid route refuses her, going offline does not bring the old verdict back', async () => {
     serverSaying('renewing')
     await launch()
