@@ -15,3 +15,5 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
   }
 })
+jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(async () => {}) }))
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }))
