@@ -371,9 +371,11 @@ CREATE INDEX "applications_job_id_created_at_id_index" ON "applications" USING b
 CREATE INDEX "applications_user_id_created_at_id_index" ON "applications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "jobs_created_at_id_index" ON "jobs" USING btree ("created_at","id") WHERE "jobs"."open";--> statement-breakpoint
 CREATE INDEX "jobs_search_index" ON "jobs" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "all_jobs_by_age" ON "jobs" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "courses_created_at_id_index" ON "courses" USING btree ("created_at","id") WHERE "courses"."published";--> statement-breakpoint
 CREATE INDEX "courses_category_index" ON "courses" USING btree ("category") WHERE "courses"."published";--> statement-breakpoint
 CREATE INDEX "courses_search_index" ON "courses" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "all_courses_by_age" ON "courses" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "lessons_course_id_order_index" ON "lessons" USING btree ("course_id","order");--> statement-breakpoint
 CREATE INDEX "lessons_media_key_minutes_index" ON "lessons" USING btree ("media_key","minutes");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_session_id_position_index" ON "chat_messages" USING btree ("session_id","position");--> statement-breakpoint
@@ -387,6 +389,7 @@ CREATE INDEX "local_purchases_store_account_id_index" ON "local_purchases" USING
 CREATE INDEX "media_items_published_at_id_index" ON "media_items" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "media_items_media_key_minutes_index" ON "media_items" USING btree ("media_key","minutes");--> statement-breakpoint
 CREATE INDEX "media_items_search_index" ON "media_items" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
+CREATE INDEX "media_items_created_at_id_index" ON "media_items" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "answers_expert_id_index" ON "answers" USING btree ("expert_id");--> statement-breakpoint
 CREATE INDEX "questions_user_id_created_at_id_index" ON "questions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_claimed_by_index" ON "questions" USING btree ("claimed_by");--> statement-breakpoint

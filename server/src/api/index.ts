@@ -1,10 +1,14 @@
 import { accountRoutes } from './account/account'
 import { deletionRoutes } from './account/deletion'
 import { subscriptionRoutes } from './account/subscription'
+import { adminApplicationRoutes } from './admin/applications'
+import { jobImportRoutes } from './admin/job-import'
 import { adminLiveRoutes } from './admin/live'
 import { adminMemberRoutes } from './admin/members'
 import { moderationRoutes } from './admin/moderation'
+import { publishingRoutes } from './admin/publishing'
 import { consoleSignInRoutes } from './admin/sign-in'
+import { adminUploadRoutes } from './admin/uploads'
 import { inboxRoutes } from './expert/inbox'
 import { healthRoutes } from './health'
 import { commentRoutes } from './member/comments'
@@ -29,6 +33,10 @@ export const areas: Routes[] = [
 
   consoleSignInRoutes,
   adminMemberRoutes,
+  publishingRoutes,
+  adminUploadRoutes,
+  jobImportRoutes,
+  adminApplicationRoutes,
 
   learnRoutes,
   jobRoutes,

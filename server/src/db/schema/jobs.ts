@@ -41,6 +41,7 @@ export const jobs = pgTable(
       .on(job.createdAt, job.id)
       .where(sql`${job.open}`),
     searchIndex(job.search),
+    index('all_jobs_by_age').on(job.createdAt, job.id),
   ],
 )
 

@@ -30,6 +30,7 @@ export const courses = pgTable(
       .on(course.category)
       .where(sql`${course.published}`),
     searchIndex(course.search),
+    index('all_courses_by_age').on(course.createdAt, course.id),
   ],
 )
 

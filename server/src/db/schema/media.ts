@@ -23,5 +23,6 @@ export const mediaItems = pgTable(
     index().on(item.publishedAt, item.id),
     index().on(item.mediaKey, item.minutes),
     searchIndex(item.search),
+    index().on(item.createdAt, item.id),
   ],
 )
