@@ -1,8 +1,3 @@
--- Both are trusted extensions, so the database's owner can create them.
-CREATE EXTENSION IF NOT EXISTS unaccent;
---> statement-breakpoint
-CREATE EXTENSION IF NOT EXISTS btree_gin;
---> statement-breakpoint
 -- PostgreSQL's own parser and lower() follow the database's locale, so search names its characters itself.
 -- This drops case, accents and vowel marks, and turns what is not part of a word into spaces.
 CREATE FUNCTION search_fold(words text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE

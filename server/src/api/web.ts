@@ -23,8 +23,8 @@ function servePages(api: Api, prefix: string, root: string) {
 export const webRoutes: Routes = async (api) => {
   await api.register(serveStatic, { serve: false, cacheControl: false })
   await api.register(helmet, {
-    // Google's sign-in window has to be able to hand its answer back.
-    crossOriginOpenerPolicy: { policy: 'same-origin-allow-popups' },
+    // Under any policy, the sign-in window loses its opener on the way back from Google.
+    crossOriginOpenerPolicy: false,
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {

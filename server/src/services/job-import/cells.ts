@@ -40,6 +40,11 @@ const months = Array.from({ length: 12 }, (_, month) =>
 
 function calendarDate(cell: string) {
   const date = cell.replace(/[T ]\d{1,2}:\d\d.*$/, '').replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
+  if (/^\d{5}$/.test(date)) {
+    throw new Unreadable(
+      `${quoted(cell)} looks like a spreadsheet's day number. Format the column as YYYY-MM-DD`,
+    )
+  }
   const parts = date.split(/[\s,./-]+/).filter(Boolean)
   const name = parts.find((part) => /^\p{L}{3,}$/u.test(part))?.toLowerCase()
   const [a = NaN, b = NaN, c = NaN] = parts.filter((part) => /^\d+$/.test(part)).map(Number)
