@@ -26,6 +26,7 @@ CREATE TABLE "users" (
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"suspended_at" timestamp (3) with time zone,
 	"deletion_requested_at" timestamp (3) with time zone,
+	"search" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(array[display_name]))) STORED,
 	CONSTRAINT "users_googleSub_unique" UNIQUE("google_sub"),
 	CONSTRAINT "users_storeAccountId_unique" UNIQUE("store_account_id"),
 	CONSTRAINT "users_supportCode_unique" UNIQUE("support_code")
@@ -351,6 +352,7 @@ CREATE INDEX "logins_user_id_index" ON "logins" USING btree ("user_id");--> stat
 CREATE INDEX "logins_expires_at_index" ON "logins" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "users_by_email" ON "users" USING btree (lower("email") text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "users_created_at_id_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "users_search_index" ON "users" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "users_role_created_at_id_index" ON "users" USING btree ("role","created_at","id") WHERE "users"."role" <> 'member';--> statement-breakpoint
 CREATE INDEX "users_suspended" ON "users" USING btree ("created_at","id") WHERE "users"."suspended_at" is not null;--> statement-breakpoint
 CREATE INDEX "users_deletion_requested_at_index" ON "users" USING btree ("deletion_requested_at") WHERE "users"."deletion_requested_at" is not null;--> statement-breakpoint

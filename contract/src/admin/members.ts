@@ -7,9 +7,12 @@ import { SubscriptionStatus } from '../subscription'
 
 export const memberGroups = ['expert', 'admin', 'suspended'] as const
 
+/** The longest email address. */
+export const maxMemberSearch = 254
+
 export const MemberQuery = PageQuery.extend({
   /** A name, an email address, a support code or an order id. */
-  q: text(0, 254).optional(),
+  q: text(0, maxMemberSearch).optional(),
   group: z.enum(memberGroups).optional(),
 })
 export type MemberQuery = z.infer<typeof MemberQuery>
@@ -36,6 +39,8 @@ export const MemberPurchase = z.object({
   expiresAt: Instant.nullable(),
   autoRenews: z.boolean(),
   replaced: z.boolean(),
+  /** Whether it would open the rooms by itself. */
+  opens: z.boolean(),
   /** When the store last answered for it. */
   updatedAt: Instant,
   checkDueAt: Instant.nullable(),

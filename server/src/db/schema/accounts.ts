@@ -2,6 +2,7 @@ import { roles } from '@wlj/contract/account'
 import { sql } from 'drizzle-orm'
 import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { id, moment, textList } from '../columns'
+import { searchColumn, searchIndex } from '../search'
 
 export const users = pgTable(
   'users',
@@ -22,11 +23,13 @@ export const users = pgTable(
     createdAt: moment().notNull(),
     suspendedAt: moment(),
     deletionRequestedAt: moment(),
+    search: searchColumn({ words: sql`array[display_name]` }),
   },
   (user) => [
     // With this operator class, the index also finds an address by how it starts.
     index('users_by_email').on(sql`lower(${user.email}) text_pattern_ops`),
     index().on(user.createdAt, user.id),
+    searchIndex(user.search),
     index()
       .on(user.role, user.createdAt, user.id)
       .where(sql`${user.role} <> 'member'`),

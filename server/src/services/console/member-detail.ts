@@ -48,6 +48,7 @@ function toPurchase({ purchaseToken, linkedToken, ...row }: Subscription, now: D
   return {
     ...row,
     tokenTail: tokenTail(purchaseToken),
+    opens: decide([row], 'member', now).access,
     awaitsAcknowledgement: row.acknowledgeDueAt !== null,
     refundListed: row.refundTicket > 0,
     leewayEndsAt: row.expiresAt && isOverdue(row, now) ? after(row.expiresAt, renewalLeeway) : null,

@@ -1,15 +1,15 @@
 import type { MemberQuery } from '@wlj/contract/admin/members'
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm'
+import { eq, inArray, isNotNull, or, sql } from 'drizzle-orm'
 import { union } from 'drizzle-orm/pg-core'
 import type { Context } from '../../core/context'
 import type { Database } from '../../db/database'
-import { paginate } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { firstOrder, subscriptions } from '../../db/schema/subscriptions'
+import { matches, paginateMatches } from '../../db/search'
 import { decide } from '../../gate/verdict'
 
 /** One branch for each thing that she might quote, so that each is read from its own index. */
-export function accountsMatching(db: Database, q: string) {
+function accountsQuoting(db: Database, q: string) {
   const ids = () => db.select({ id: users.id }).from(users)
   const emailStart = `${q.toLowerCase().replace(/[\\%_]/g, '\\$&')}%`
   return union(
@@ -26,8 +26,11 @@ const inGroup = (group: MemberQuery['group']) =>
   group && (group === 'suspended' ? isNotNull(users.suspendedAt) : eq(users.role, group))
 
 export async function listMembers({ db, clock }: Context, { q, group, cursor }: MemberQuery) {
-  const { items, nextCursor } = await paginate(db.select().from(users), {
-    where: and(inGroup(group), q ? inArray(users.id, accountsMatching(db, q)) : undefined),
+  const { items, nextCursor } = await paginateMatches(db.select().from(users), {
+    where: inGroup(group),
+    matching: q
+      ? or(matches(users.search, q), sql`${users.id} = any(array(${accountsQuoting(db, q)}))`)
+      : undefined,
     by: [users.createdAt, users.id],
     direction: 'desc',
     timeOf: (user) => user.createdAt,
