@@ -36,8 +36,8 @@ export default defineConfig(
     ['**/api/**', '**/tasks/**', '**/adapters/**', '**/demo/**', 'fastify'],
   ),
   layer(['server/src/{api,tasks}/**'], ['**/adapters/**', '**/demo/**']),
-  layer(['mobile/src/**'], ['**/components/**', '**/navigation/**']),
-  layer(['mobile/components/ui/**'], ['**/layout/**', '**/features/**']),
-  layer(['mobile/components/layout/**'], ['**/features/**']),
-  layer(['mobile/components/features/**'], ['**/features/**', '../*']),
+  layer(['mobile/src/**', 'admin/src/{lib,services}/**'], ['**/components/**', '**/navigation/**']),
+  layer(['{mobile,admin/src}/components/ui/**'], ['**/layout/**', '**/features/**']),
+  layer(['{mobile,admin/src}/components/layout/**'], ['**/features/**']),
+  layer(['{mobile,admin/src}/components/features/**'], ['**/features/**', '../*']),
 )

@@ -36,9 +36,7 @@ const recipes = {
 } satisfies Record<string, Recipe>
 
 export type Part = keyof typeof recipes
-export const parts = (Object.keys(recipes) as Part[]).filter(
-  (part) => part !== 'console' || existsSync('admin/vite.config.ts'),
-)
+export const parts = Object.keys(recipes) as Part[]
 
 const commonSources = ['contract', 'package-lock.json', 'tsconfig.base.json', 'scripts/lib/builds.ts']
 const stamps = 'dist/.stamps'

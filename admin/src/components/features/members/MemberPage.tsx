@@ -1,0 +1,34 @@
+import { useParams } from 'react-router'
+import { Page } from '@/components/layout/Page'
+import { Loaded } from '@/components/ui/States'
+import { nameOf } from '@/lib/format'
+import { useMember } from '@/services/members'
+import { AccountCard } from './AccountCard'
+import { AccountPills } from './Accounts'
+import { History } from './History'
+import { Purchases } from './Purchases'
+import { Verdict } from './Verdict'
+
+export function MemberPage() {
+  const { id = '' } = useParams()
+  return (
+    <Loaded key={id} query={useMember(id)}>
+      {(member) => (
+        <Page
+          over={{ label: 'Members', to: '/members' }}
+          title={nameOf(member)}
+          badges={<AccountPills member={member} />}
+        >
+          <Verdict member={member} />
+          <div className="grid items-start gap-5 xl:grid-cols-[minmax(0,1fr)_23rem]">
+            <div className="min-w-0 space-y-5">
+              <History memberId={id} />
+              <AccountCard member={member} />
+            </div>
+            <Purchases member={member} />
+          </div>
+        </Page>
+      )}
+    </Loaded>
+  )
+}
