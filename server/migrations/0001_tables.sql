@@ -146,6 +146,16 @@ CREATE TABLE "courses" (
 	"search" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(array[title, summary, category] || skills) || search_facets('category', array[category]) || search_facets('level', array[level]))) STORED
 );
 --> statement-breakpoint
+CREATE TABLE "enrollments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"course_id" uuid NOT NULL,
+	"completed_lesson_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	"active_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "enrollments_courseId_userId_unique" UNIQUE("course_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "lessons" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"course_id" uuid NOT NULL,
@@ -218,6 +228,13 @@ CREATE TABLE "media_items" (
 	"published_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"search" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(array[title, topic]) || search_facets('kind', array[kind]))) STORED
+);
+--> statement-breakpoint
+CREATE TABLE "saved_items" (
+	"user_id" uuid NOT NULL,
+	"media_item_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_items_media_item_id_user_id_pk" PRIMARY KEY("media_item_id","user_id")
 );
 --> statement-breakpoint
 CREATE TABLE "bookmarks" (
@@ -333,6 +350,8 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN K
 ALTER TABLE "files" ADD CONSTRAINT "files_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_job_id_jobs_id_fk" FOREIGN KEY ("job_id") REFERENCES "public"."jobs"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "applications" ADD CONSTRAINT "applications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "enrollments" ADD CONSTRAINT "enrollments_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "lessons" ADD CONSTRAINT "lessons_course_id_courses_id_fk" FOREIGN KEY ("course_id") REFERENCES "public"."courses"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_session_id_live_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."live_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "chat_messages" ADD CONSTRAINT "chat_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -340,6 +359,8 @@ ALTER TABLE "live_sessions" ADD CONSTRAINT "live_sessions_host_id_users_id_fk" F
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_session_id_live_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."live_sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "registrations" ADD CONSTRAINT "registrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "local_purchases" ADD CONSTRAINT "local_purchases_store_account_id_users_store_account_id_fk" FOREIGN KEY ("store_account_id") REFERENCES "public"."users"("store_account_id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_items" ADD CONSTRAINT "saved_items_media_item_id_media_items_id_fk" FOREIGN KEY ("media_item_id") REFERENCES "public"."media_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_question_id_questions_id_fk" FOREIGN KEY ("question_id") REFERENCES "public"."questions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "answers" ADD CONSTRAINT "answers_expert_id_users_id_fk" FOREIGN KEY ("expert_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "questions" ADD CONSTRAINT "questions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -378,6 +399,7 @@ CREATE INDEX "courses_created_at_id_index" ON "courses" USING btree ("created_at
 CREATE INDEX "courses_category_index" ON "courses" USING btree ("category") WHERE "courses"."published";--> statement-breakpoint
 CREATE INDEX "courses_search_index" ON "courses" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "all_courses_by_age" ON "courses" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "enrollments_user_id_active_at_id_index" ON "enrollments" USING btree ("user_id","active_at","id");--> statement-breakpoint
 CREATE INDEX "lessons_course_id_order_index" ON "lessons" USING btree ("course_id","order");--> statement-breakpoint
 CREATE INDEX "lessons_media_key_minutes_index" ON "lessons" USING btree ("media_key","minutes");--> statement-breakpoint
 CREATE UNIQUE INDEX "chat_messages_session_id_position_index" ON "chat_messages" USING btree ("session_id","position");--> statement-breakpoint
@@ -392,6 +414,7 @@ CREATE INDEX "media_items_published_at_id_index" ON "media_items" USING btree ("
 CREATE INDEX "media_items_media_key_minutes_index" ON "media_items" USING btree ("media_key","minutes");--> statement-breakpoint
 CREATE INDEX "media_items_search_index" ON "media_items" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "media_items_created_at_id_index" ON "media_items" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "saved_items_user_id_created_at_media_item_id_index" ON "saved_items" USING btree ("user_id","created_at","media_item_id");--> statement-breakpoint
 CREATE INDEX "answers_expert_id_index" ON "answers" USING btree ("expert_id");--> statement-breakpoint
 CREATE INDEX "questions_user_id_created_at_id_index" ON "questions" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "questions_claimed_by_index" ON "questions" USING btree ("claimed_by");--> statement-breakpoint

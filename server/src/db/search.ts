@@ -1,5 +1,5 @@
 import { pageSize } from '@wlj/contract/pages'
-import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { customType, index, type ExtraConfigColumn } from 'drizzle-orm/pg-core'
 import { pageBounds, paginate, type Paging, type Select } from './paging'
 
@@ -20,19 +20,20 @@ export function searchColumn({ words, facets = {} }: { words: SQL; facets?: Reco
 export const searchIndex = (column: ExtraConfigColumn) =>
   index().using('gin', column).with({ gin_pending_list_limit: 256 })
 
-export type Facets = Record<string, string | boolean | undefined>
+/** A list stands for any of its values. */
+export type Facets = Record<string, string | string[] | boolean | undefined>
 
 /**
  * Rows that have a word starting with each word of `q`, and every facet that is given.
  * Each query is a subselect, which hides it from the planner, so that it always trusts the index.
  */
 export function matches(column: SQLWrapper, q: string | undefined, facets: Facets = {}) {
-  const chosen = Object.entries(facets).filter(([, value]) => value !== undefined && value !== '')
+  const has = (name: string, value: string | boolean) =>
+    sql`${column} @@ (select array_to_tsvector(array[search_facet(${name}, ${String(value)})])::text::tsquery)`
   return and(
     q ? sql`${column} @@ (select search_query(${q}))` : undefined,
-    ...chosen.map(
-      ([name, value]) =>
-        sql`${column} @@ (select array_to_tsvector(array[search_facet(${name}, ${String(value)})])::text::tsquery)`,
+    ...Object.entries(facets).map(([name, choice = []]) =>
+      or(...[choice].flat().flatMap((value) => (value === '' ? [] : has(name, value)))),
     ),
   )
 }

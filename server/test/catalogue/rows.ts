@@ -66,3 +66,9 @@ export const addFile = (app, bytes = [Buffer.from('0123456789')]) =>
   saveFile(app.ctx(), { contentType: 'video/mp4', purpose: 'catalogue', uploaderId: null }, bytes)
 
 export const titlesAt = async (person, url) => (await person.get(url)).body.items.map((item) => item.title)
+
+export const anApplication = (fields = {}) => ({
+  coverNote: 'I can start on Monday',
+  replyEmail: 'her@example.test',
+  ...fields,
+})

@@ -8,7 +8,7 @@ import { users } from '../../src/db/schema/accounts'
 import { applications } from '../../src/db/schema/jobs'
 import { chatMessages } from '../../src/db/schema/live'
 import { saveFile } from '../../src/services/files/files'
-import { addJob } from '../catalogue/rows'
+import { addCourse, addJob, addMediaItem } from '../catalogue/rows'
 import {
   answer,
   aPost,
@@ -88,16 +88,9 @@ async function busyMember(app) {
     portfolioUrl: link,
     replyEmail: `${marker}@example.test`,
   }
-  await app
-    .db()
-    .insert(applications)
-    .values({
-      ...application,
-      jobId: (await addJob(app)).id,
-      userId: her.id,
-      profile: { displayName: marker },
-      createdAt: app.clock.now(),
-    })
+  await ok(her.post(`/jobs/${(await addJob(app)).id}/applications`, application))
+  await ok(her.put(`/lessons/${(await addCourse(app, { lessonCount: 1 })).lessons[0].id}/completion`))
+  await ok(her.put(`/media-items/${(await addMediaItem(app)).id}/saved`))
   return { her, friend, friends, session }
 }
 
@@ -136,7 +129,12 @@ test('on day 7 no table and no file holds anything of her', async () => {
 
   await eraseAfter(app, erasureDelay - 1)
   expect((await tablesHolding(app, secrets)).holding).toEqual(
-    expect.arrayContaining(['public.users', 'public.applications']),
+    expect.arrayContaining([
+      'public.users',
+      'public.applications',
+      'public.enrollments',
+      'public.saved_items',
+    ]),
   )
   await eraseAfter(app, 1)
 

@@ -1,8 +1,10 @@
 import { jobs } from '../../src/db/schema/jobs'
 import { courses, lessons } from '../../src/db/schema/learn'
 import { mediaItems } from '../../src/db/schema/media'
+import { anApplication } from '../catalogue/rows'
+import { ok } from '../community/doings'
 
-export async function plantCatalogue({ insert, marker, now }) {
+export async function plantCatalogue({ insert, marker, now, lapsed, askFor }) {
   const shown = { title: 'Shown', minutes: 5, createdAt: now }
   const course = await insert(courses, {
     ...shown,
@@ -11,7 +13,7 @@ export async function plantCatalogue({ insert, marker, now }) {
     level: 'beginner',
     published: true,
   })
-  await insert(lessons, {
+  const lesson = await insert(lessons, {
     ...shown,
     courseId: course.id,
     order: 0,
@@ -20,8 +22,8 @@ export async function plantCatalogue({ insert, marker, now }) {
     mediaKey: marker,
   })
   const terms = { mode: 'remote', type: 'gig', flexible: true, currency: 'USD' }
-  await insert(jobs, { ...shown, ...terms, company: marker, description: marker })
-  await insert(mediaItems, {
+  const job = await insert(jobs, { ...shown, ...terms, company: marker, description: marker })
+  const item = await insert(mediaItems, {
     ...shown,
     kind: 'podcast',
     topic: 'Money',
@@ -29,4 +31,9 @@ export async function plantCatalogue({ insert, marker, now }) {
     mediaKey: marker,
     publishedAt: now,
   })
+
+  // What stays hers must not carry the paid fields of what it points to.
+  await ok(lapsed.put(`/lessons/${lesson.id}/completion`))
+  await ok(lapsed.put(`/media-items/${item.id}/saved`))
+  askFor((await ok(lapsed.post(`/jobs/${job.id}/applications`, anApplication()))).id)
 }

@@ -67,7 +67,16 @@ test('a member does get the marker, and warms every cache with it', async () => 
   for await (const { path, method, answer } of walk({ call: (await app.member()).call })) {
     if (method === 'GET' && answer.text.includes(marker)) shownAt.add(path)
   }
-  expect([...shownAt]).toEqual(expect.arrayContaining(['/jobs', '/questions', '/posts']))
+  expect([...shownAt]).toEqual(
+    expect.arrayContaining([
+      '/jobs',
+      '/jobs/{id}',
+      '/lessons/{id}',
+      '/media-items/{id}',
+      '/questions',
+      '/posts',
+    ]),
+  )
 })
 
 describe.each(['stranger', 'visitor', 'lapsed member'])('a %s', (who) => {

@@ -1,8 +1,9 @@
 import { lessonKinds, levels } from '@wlj/contract/learn'
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { id, moment, textList } from '../columns'
 import { searchColumn, searchIndex } from '../search'
+import { ownerId } from './accounts'
 
 export const courses = pgTable(
   'courses',
@@ -49,4 +50,27 @@ export const lessons = pgTable(
     minutes: integer().notNull(),
   },
   (lesson) => [index().on(lesson.courseId, lesson.order), index().on(lesson.mediaKey, lesson.minutes)],
+)
+
+export const enrollments = pgTable(
+  'enrollments',
+  {
+    id: id(),
+    userId: ownerId(),
+    courseId: uuid()
+      .notNull()
+      .references(() => courses.id),
+    /** May name lessons that have since been removed, so progress is worked out when it is read. */
+    completedLessonIds: uuid()
+      .array()
+      .notNull()
+      .default(sql`'{}'`),
+    completedAt: moment(),
+    /** When she enrolled, or last finished a lesson. */
+    activeAt: moment().notNull(),
+  },
+  (enrollment) => [
+    unique().on(enrollment.courseId, enrollment.userId),
+    index().on(enrollment.userId, enrollment.activeAt, enrollment.id),
+  ],
 )

@@ -1,8 +1,9 @@
 import { mediaKinds } from '@wlj/contract/media'
 import { sql } from 'drizzle-orm'
-import { index, integer, pgTable, text } from 'drizzle-orm/pg-core'
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { id, moment } from '../columns'
 import { searchColumn, searchIndex } from '../search'
+import { ownerId } from './accounts'
 
 export const mediaItems = pgTable(
   'media_items',
@@ -24,5 +25,20 @@ export const mediaItems = pgTable(
     index().on(item.mediaKey, item.minutes),
     searchIndex(item.search),
     index().on(item.createdAt, item.id),
+  ],
+)
+
+export const savedItems = pgTable(
+  'saved_items',
+  {
+    userId: ownerId(),
+    mediaItemId: uuid()
+      .notNull()
+      .references(() => mediaItems.id, { onDelete: 'cascade' }),
+    createdAt: moment().notNull(),
+  },
+  (saved) => [
+    primaryKey({ columns: [saved.mediaItemId, saved.userId] }),
+    index().on(saved.userId, saved.createdAt, saved.mediaItemId),
   ],
 )

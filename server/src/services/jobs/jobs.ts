@@ -1,14 +1,56 @@
-import type { PageQuery } from '@wlj/contract/pages'
+import type { JobQuery } from '@wlj/contract/jobs'
+import { after, HOUR } from '@wlj/contract/time'
+import { desc, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { Context } from '../../core/context'
-import { paginate } from '../../db/paging'
-import { sql } from 'drizzle-orm'
+import { found } from '../../core/errors'
 import { jobs } from '../../db/schema/jobs'
+import { matches, paginateMatches } from '../../db/search'
 
-export const listJobs = ({ db }: Context, { cursor }: PageQuery) =>
-  paginate(db.select().from(jobs), {
-    where: sql`${jobs.open}`,
+const { search, description, ...jobCard } = getTableColumns(jobs)
+
+/** A deadline passes when its date has ended everywhere, which is at UTC-12. */
+function isAccepting({ clock }: Context) {
+  const today = after(clock.now(), -12 * HOUR)
+    .toISOString()
+    .slice(0, 10)
+  return sql<boolean>`(${jobs.open} and (${jobs.deadline} is null or ${jobs.deadline} >= ${today}))`
+}
+
+export const listJobs = (ctx: Context, { cursor, q, ...facets }: JobQuery) =>
+  paginateMatches(ctx.db.select(jobCard).from(jobs), {
+    where: isAccepting(ctx),
+    matching: matches(search, q, facets),
     by: [jobs.createdAt, jobs.id],
     direction: 'desc',
     timeOf: (job) => job.createdAt,
     cursor,
   })
+
+/** A closed job is still found, for those who applied to it. */
+export async function findJob(ctx: Context, id: string) {
+  const [job] = await ctx.db
+    .select({ ...jobCard, description, accepting: isAccepting(ctx) })
+    .from(jobs)
+    .where(eq(jobs.id, id))
+  return found(job, 'job')
+}
+
+const sampledJobs = 500
+const mostSkills = 24
+
+/** The skills that the newest openings ask for most. Any other can still be searched for. */
+export async function listWantedSkills(ctx: Context) {
+  const newest = ctx.db
+    .select({ skills: jobs.skills })
+    .from(jobs)
+    .where(isAccepting(ctx))
+    .orderBy(desc(jobs.createdAt), desc(jobs.id))
+    .limit(sampledJobs)
+  const rows = await ctx.db
+    .select({ skill: sql<string>`mode() within group (order by skill collate "C")` })
+    .from(sql`${newest} newest, unnest(newest.skills) skill`)
+    .groupBy(sql`search_fold(skill)`)
+    .orderBy(sql`count(*) desc`, sql`search_fold(skill)`)
+    .limit(mostSkills)
+  return { skills: rows.map(({ skill }) => skill) }
+}
