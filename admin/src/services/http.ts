@@ -41,7 +41,7 @@ export const put = async <Answer = void>(path: string, body?: unknown) =>
   (await http.put<Answer>(path, body)).data
 export const remove = async <Answer = void>(path: string) => (await http.delete<Answer>(path)).data
 
-export function saveAs(fileName: string, content: Blob) {
+function saveAs(fileName: string, content: Blob) {
   const href = URL.createObjectURL(content)
   Object.assign(document.createElement('a'), { href, download: fileName }).click()
   URL.revokeObjectURL(href)

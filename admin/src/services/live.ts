@@ -1,20 +1,12 @@
-import type {
-  AdminLiveSession,
-  AdminLiveSessionQuery,
-  LiveHosts,
-  LiveSessionInput,
-  RecordingInput,
-} from '@wlj/contract/live'
+import type { AdminLiveSession, LiveHosts, LiveSessionInput, RecordingInput } from '@wlj/contract/live'
 import { useQuery } from '@tanstack/react-query'
-import { post, put } from './http'
-import { record, usePages } from './queries'
+import { put } from './http'
+import { record } from './queries'
+import { resource } from './resource'
 
-export const sessions = '/admin/live-sessions'
+const path = '/admin/live-sessions'
 
-export const useSessions = (filters: AdminLiveSessionQuery) => usePages<AdminLiveSession>(sessions, filters)
+export const sessions = resource<AdminLiveSession, AdminLiveSession, LiveSessionInput>(path)
 export const useHosts = () => useQuery(record<LiveHosts>('/admin/live-hosts'))
-
-export const saveSession = (id: string | undefined, input: LiveSessionInput) =>
-  id ? put(`${sessions}/${id}`, input) : post(sessions, input)
-export const cancelSession = (id: string) => put(`${sessions}/${id}/cancellation`)
-export const setRecording = (id: string, input: RecordingInput) => put(`${sessions}/${id}/recording`, input)
+export const cancelSession = (id: string) => put(`${path}/${id}/cancellation`)
+export const setRecording = (id: string, input: RecordingInput) => put(`${path}/${id}/recording`, input)

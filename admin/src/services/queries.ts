@@ -29,7 +29,7 @@ export const usePages = <Row>(path: string, filters: object = {}) =>
 export type Pages<Row> = ReturnType<typeof usePages<Row>>
 
 /** A change made with one press. A toast says how it went. */
-export const useAction = (run: () => Promise<unknown>, done?: string) =>
+export const useAction = <Choice = void>(run: (choice: Choice) => Promise<unknown>, done?: string) =>
   useMutation({
     mutationFn: run,
     onSuccess: () => done && announce(done),

@@ -7,7 +7,13 @@ import { Paged, type Message } from './States'
 /** Each heading, and how to draw a row's cell under it. */
 export type Columns<Row> = Record<string, (row: Row) => ReactNode>
 
-export function Table<Row>({ label, rows, columns }: { label: string; rows: Row[]; columns: Columns<Row> }) {
+interface Props<Row> {
+  label: string
+  rows: Row[]
+  columns: Columns<Row>
+}
+
+function Table<Row>({ label, rows, columns }: Props<Row>) {
   const keyOf = (row: Row, index: number) => (row as { id?: string }).id ?? index
   return (
     <div role="group" aria-label={label} tabIndex={0} className="overflow-x-auto -outline-offset-2">
@@ -34,6 +40,21 @@ export function Table<Row>({ label, rows, columns }: { label: string; rows: Row[
         </tbody>
       </table>
     </div>
+  )
+}
+
+/** A short table under its title. `none` stands in for it when there are no rows. */
+export function TableCard<Row>({ none, ...table }: Props<Row> & { none?: string }) {
+  return (
+    <Card title={table.label} className="overflow-hidden">
+      {table.rows.length === 0 ? (
+        <p className="-mt-2 text-muted">{none}</p>
+      ) : (
+        <div className="-m-6 -mt-4">
+          <Table {...table} />
+        </div>
+      )}
+    </Card>
   )
 }
 

@@ -4,7 +4,7 @@ import { Page } from '@/components/layout/Page'
 import { Card } from '@/components/ui/Card'
 import { IconDisc } from '@/components/ui/Disc'
 import { Loaded } from '@/components/ui/States'
-import { RowLink, Table, type Columns } from '@/components/ui/Table'
+import { RowLink, TableCard, type Columns } from '@/components/ui/Table'
 import { formatNumber, fromNow, nameOf } from '@/lib/format'
 import { useOverview } from '@/services/members'
 import { Health } from './Health'
@@ -44,14 +44,14 @@ export function OverviewPage() {
               <StandingsChart standings={overview.standings} />
               <Health overview={overview} />
             </div>
-            <Troubles
-              title="Store errors in the last 24 hours"
+            <TableCard
+              label="Store errors in the last 24 hours"
               rows={overview.storeErrors}
               columns={errorColumns}
               none="None."
             />
-            <Troubles
-              title="Purchases not yet acknowledged"
+            <TableCard
+              label="Purchases not yet acknowledged"
               rows={overview.unacknowledged.items}
               columns={owedColumns}
               none="None. Play refunds a purchase that goes 3 days without an acknowledgement."
@@ -92,29 +92,5 @@ function Figures({ overview: { standings, unacknowledged } }: { overview: GateOv
         </Card>
       ))}
     </div>
-  )
-}
-
-function Troubles<Row>({
-  title,
-  rows,
-  columns,
-  none,
-}: {
-  title: string
-  rows: Row[]
-  columns: Columns<Row>
-  none: string
-}) {
-  return (
-    <Card title={title} className="overflow-hidden">
-      {rows.length === 0 ? (
-        <p className="-mt-2 text-muted">{none}</p>
-      ) : (
-        <div className="-m-6 -mt-4">
-          <Table label={title} rows={rows} columns={columns} />
-        </div>
-      )}
-    </Card>
   )
 }
