@@ -25,7 +25,7 @@ interface Props<Row, Flag> {
 /** The list of courses, of jobs or of media. */
 export function Shelf<
   Flag extends string,
-  Row extends { id: string; title: string } & Record<Flag, boolean>,
+  Row extends { id: string; title: string } & Partial<Record<Flag, boolean>>,
 >({ title, over, add, icon, of, flag, columns, actions }: Props<Row, Flag>) {
   const [filters, setFilter] = useFilters(SearchQuery)
   const addButton = (
