@@ -14,6 +14,7 @@ export const errorStatus = {
   job_closed: 409,
   session_full: 409,
   session_closed: 409,
+  session_not_open: 409,
   too_large: 413,
   unsupported_type: 415,
   range_invalid: 416,

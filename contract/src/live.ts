@@ -86,6 +86,13 @@ export type Attendance = Wire<typeof Attendance>
 export const Broadcast = z.object({ broadcastUrl: z.string() })
 export type Broadcast = Wire<typeof Broadcast>
 
+export const playlistName = 'index.m3u8'
+export const segmentName = /^[\w-]{1,64}\.ts$/
+export const SegmentParams = z.object({
+  pass: z.string(),
+  segment: z.string().regex(segmentName, 'Use up to 64 letters, digits, _ or -, then .ts'),
+})
+
 export const sessionLimits = { title: 150, topic: 40, durationMin: 480, capacity: 100_000 }
 
 const wholeNumber = (max: number) =>

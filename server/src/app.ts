@@ -60,6 +60,7 @@ export async function openApp({
         mode,
         settings,
         db,
+        listen: connection.listen,
         clock,
         log,
         store: play ?? createLocalStore(localRecords),

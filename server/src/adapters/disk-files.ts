@@ -50,6 +50,16 @@ export function createDiskFiles(dataDir: string): FileStore {
         : undefined
     },
 
+    async list(key) {
+      const folder = pathOf(key)
+      const dated = async (name: string) => ({
+        name,
+        at: (await stat(path.join(folder, name)).catch(ifMissing))?.mtimeMs ?? 0,
+      })
+      const names = (await readdir(folder).catch(ifMissing)) ?? []
+      return (await Promise.all(names.map(dated))).sort((a, b) => b.at - a.at).map(({ name }) => name)
+    },
+
     remove: async (key) => rm(pathOf(key), { recursive: true, force: true }),
 
     async removeUnfinished(before) {

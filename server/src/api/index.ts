@@ -10,8 +10,10 @@ import { publishingRoutes } from './admin/publishing'
 import { consoleSignInRoutes } from './admin/sign-in'
 import { adminUploadRoutes } from './admin/uploads'
 import { inboxRoutes } from './expert/inbox'
+import { encoderRoutes, hostRoutes } from './expert/live'
 import { healthRoutes } from './health'
 import { commentRoutes } from './member/comments'
+import { chatRoutes } from './member/chat'
 import { communityRoutes } from './member/community'
 import { fileRoutes } from './member/files'
 import { jobRoutes } from './member/jobs'
@@ -21,6 +23,7 @@ import { mediaRoutes } from './member/media'
 import { questionRoutes } from './member/questions'
 import { safetyRoutes } from './member/safety'
 import { uploadRoutes } from './member/uploads'
+import { streamRoutes } from './member/stream'
 import type { Routes } from './routes'
 import { webRoutes } from './web'
 
@@ -44,6 +47,10 @@ export const areas: Routes[] = [
   fileRoutes,
 
   liveRoutes,
+  chatRoutes,
+  streamRoutes,
+  hostRoutes,
+  encoderRoutes,
   adminLiveRoutes,
 
   questionRoutes,

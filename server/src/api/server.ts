@@ -14,6 +14,7 @@ import { enforceAccess } from './access'
 import { answerError, nothingHere } from './errors'
 import { cacheCataloguePages } from './page-cache'
 import type { Api, Routes } from './routes'
+import { acceptSockets } from './sockets'
 
 const bodyLimit = 64 * 1024
 
@@ -43,6 +44,7 @@ export async function createApi(ctx: Context, areas: Routes[]): Promise<Api> {
     reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff')
     next()
   })
+  await acceptSockets(api)
   enforceAccess(api, ctx)
   cacheCataloguePages(api, ctx)
   await publishOpenApi(api)

@@ -1,4 +1,4 @@
-import type { Database } from '../db/database'
+import type { Database, Listen } from '../db/database'
 import type { Mode } from '../db/schema/operations'
 import type { Store } from '../gate/store'
 import type { ViewerReader } from '../gate/viewers'
@@ -13,6 +13,7 @@ export interface Context {
   mode: Mode
   settings: Settings
   db: Database
+  listen: Listen
   clock: Clock
   log: Log
   store: Store

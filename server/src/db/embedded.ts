@@ -46,6 +46,7 @@ export async function openEmbedded(dataDir: string, log: Log): Promise<Connectio
       await migrate(db, { migrationsFolder: paths.migrations })
       return next()
     },
+    listen: (channel, hear) => client.listen(channel, hear),
     async close() {
       clearInterval(tidying)
       await client.close()

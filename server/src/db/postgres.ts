@@ -5,6 +5,7 @@ import pg from 'pg'
 import type { Log } from '../core/log'
 import { paths } from '../core/paths'
 import { drizzleOptions, type Connection } from './database'
+import { listenOn } from './listen'
 
 export function connectPostgres(connectionString: string, log: Log): Connection {
   const pool = new pg.Pool({
@@ -31,6 +32,7 @@ export function connectPostgres(connectionString: string, log: Log): Connection 
         client.release(true)
       }
     },
+    listen: listenOn(connectionString, log),
     close: () => pool.end(),
   }
 }

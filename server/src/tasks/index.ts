@@ -6,6 +6,7 @@ import { forgetExpiredLogins } from '../services/accounts/logins'
 import { eraseDueAccounts } from '../services/deletion/erasure'
 import { stopDueRenewals } from '../services/deletion/renewals'
 import { sweepFiles } from '../services/files/sweep'
+import { windUpSessions } from '../services/live/wind-up'
 import { forgetLapsedWindows } from '../services/rate-limits'
 import type { Task } from './task'
 
@@ -18,6 +19,7 @@ export const tasks: Task[] = [
   { name: 'stop-renewals', cron: '* * * * *', run: stopDueRenewals },
   { name: 'erasure', cron: '*/15 * * * *', run: eraseDueAccounts },
   { name: 'unused-files', cron: '*/10 * * * *', run: sweepFiles },
+  { name: 'live-sessions', cron: '* * * * *', run: windUpSessions },
   {
     name: 'housekeeping',
     cron: '17 * * * *',

@@ -1,5 +1,6 @@
 import { DAY } from '@wlj/contract/time'
 import { expect, test } from 'vitest'
+import { saveFile } from '../../src/services/files/files'
 import { useApp } from '../support/app'
 import { attendee, refusal, schedule } from './support'
 
@@ -58,4 +59,27 @@ test('a canceled session leaves the list, and those who held a seat are told', a
     409,
     'session_closed',
   ])
+})
+
+test('members get a recording once an admin adds it to an ended session', async () => {
+  const session = await schedule(app, { startsIn: -DAY })
+  const upload = async (contentType) =>
+    (
+      await saveFile(app.ctx(), { contentType, purpose: 'catalogue', uploaderId: session.admin.id }, [
+        Buffer.from('x'),
+      ])
+    ).key
+  const [video, audio] = [await upload('video/mp4'), await upload('audio/mpeg')]
+  const publish = (recordingKey) => session.admin.put(`/admin${session.url}/recording`, { recordingKey })
+  const her = await app.member()
+
+  expect(refusal(await publish(video))).toEqual([409, 'conflict'])
+  await app.runTask('live-sessions')
+  for (const key of [audio, 'never-uploaded.mp4'])
+    expect((await publish(key)).body.field).toBe('recordingKey')
+  await publish(video)
+  expect((await her.get(session.url)).body.recordingKey).toBe(video)
+  expect((await her.get(`/media/${video}`)).status).toBe(200)
+  await publish(null)
+  expect((await her.get(`/media/${video}`)).status).toBe(404)
 })

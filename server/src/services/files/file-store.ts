@@ -13,6 +13,8 @@ export interface FileStore {
   /** Returns the size. Readers see the whole new file or none of it, and a failure leaves nothing. */
   save(key: string, bytes: Bytes): Promise<number>
   open(key: string): Promise<{ size: number; read(range?: ByteRange): Readable } | undefined>
+  /** The names directly under `key/`, newest first. */
+  list(key: string): Promise<string[]>
   /** Also removes every key under `key/`. A missing key is no error. */
   remove(key: string): Promise<void>
   /** Clears what a killed process was still writing. */

@@ -5,8 +5,9 @@ import { invalidField, Refusal } from '../../core/errors'
 import { only, type Database } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { liveSessions, registrations, type Session } from '../../db/schema/live'
-import { sessionOver } from './seats'
-import { lockSession } from './sessions'
+import { attachFiles } from '../files/files'
+import { removeUnusedFiles } from '../files/sweep'
+import { lockSession, sessionOver } from './sessions'
 
 const canHost = and(eq(users.role, 'expert'), isNull(users.suspendedAt), isNull(users.deletionRequestedAt))
 
@@ -63,10 +64,18 @@ export const cancelSession = (ctx: Context, id: string) =>
     return { state: 'canceled' }
   })
 
-export const setRecording = (ctx: Context, id: string, recordingKey: string | null) =>
-  changeSession(ctx, id, ({ state }) => {
-    if (recordingKey && state !== 'ended') {
+export async function setRecording(ctx: Context, id: string, recordingKey: string | null) {
+  const dropped: string[] = []
+  const session = await changeSession(ctx, id, async (current, tx) => {
+    if (current.recordingKey) dropped.push(current.recordingKey)
+    if (!recordingKey) return { recordingKey }
+    if (current.state !== 'ended')
       throw new Refusal('conflict', 'Only a session that has ended can have a recording.')
-    }
+    const field = 'recordingKey'
+    const [file] = await attachFiles({ ...ctx, db: tx }, [recordingKey], { field, purpose: 'catalogue' })
+    if (!file?.contentType.startsWith('video/')) throw invalidField(field, 'Choose a video')
     return { recordingKey }
   })
+  await removeUnusedFiles(ctx, dropped)
+  return session
+}

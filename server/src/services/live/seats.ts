@@ -5,9 +5,7 @@ import { found, Refusal } from '../../core/errors'
 import type { Database } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { liveSessions, registrations } from '../../db/schema/live'
-import { findSession, lockSession, seatOf } from './sessions'
-
-export const sessionOver = () => new Refusal('session_closed', 'This session is over.')
+import { findSession, lockSession, seatOf, sessionOver } from './sessions'
 
 const countSeats = (tx: Database, change: 1 | -1, sessions: SQL) =>
   tx

@@ -2,11 +2,13 @@ import type { AdminLiveSessionQuery } from '@wlj/contract/live'
 import type { PageQuery } from '@wlj/contract/pages'
 import { and, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm'
 import type { Context } from '../../core/context'
-import { found } from '../../core/errors'
+import { found, Refusal } from '../../core/errors'
 import type { Database } from '../../db/database'
 import { paginate } from '../../db/paging'
 import { users } from '../../db/schema/accounts'
 import { liveSessions, registrations } from '../../db/schema/live'
+
+export const sessionOver = () => new Refusal('session_closed', 'This session is over.')
 
 /** Written as its index is, so that the planner can match the two. */
 export const stillOpen = sql`${liveSessions.state} in ('scheduled', 'live')`
@@ -15,7 +17,7 @@ export const seatOf = (userId: string) =>
   and(eq(registrations.sessionId, liveSessions.id), eq(registrations.userId, userId))
 
 /** Her part in a session, for a query that left-joins `seatOf` her. */
-export function partOf(userId: string) {
+function partOf(userId: string) {
   const hosting = sql<boolean>`(${liveSessions.hostId} is not distinct from ${userId})`
   return {
     hosting,
