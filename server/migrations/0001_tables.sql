@@ -127,8 +127,10 @@ CREATE TABLE "jobs" (
 	"currency" text NOT NULL,
 	"pay_period" text,
 	"deadline" date,
+	"passed_deadline" date,
 	"open" boolean DEFAULT true NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"listed_at" timestamp (3) with time zone GENERATED ALWAYS AS (case when open and (passed_deadline = deadline) is not true then created_at end) STORED,
 	"search" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(array[title] || skills) || search_facets('mode', array[mode]) || search_facets('type', array[type]) || search_facets('flexible', array[flexible::text]) || search_facets('skill', skills))) STORED,
 	CONSTRAINT "jobs_externalId_unique" UNIQUE("external_id")
 );
@@ -392,9 +394,10 @@ CREATE INDEX "files_review_at_index" ON "files" USING btree ("review_at");--> st
 CREATE INDEX "files_uploader_id_index" ON "files" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "applications_job_id_created_at_id_index" ON "applications" USING btree ("job_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "applications_user_id_created_at_id_index" ON "applications" USING btree ("user_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "jobs_created_at_id_index" ON "jobs" USING btree ("created_at","id") WHERE "jobs"."open";--> statement-breakpoint
+CREATE INDEX "jobs_listed_at_id_index" ON "jobs" USING btree ("listed_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_deadline_index" ON "jobs" USING btree ("deadline") WHERE listed_at is not null;--> statement-breakpoint
 CREATE INDEX "jobs_search_index" ON "jobs" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint
-CREATE INDEX "all_jobs_by_age" ON "jobs" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "jobs_created_at_id_index" ON "jobs" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "courses_created_at_id_index" ON "courses" USING btree ("created_at","id") WHERE "courses"."published";--> statement-breakpoint
 CREATE INDEX "courses_category_index" ON "courses" USING btree ("category") WHERE "courses"."published";--> statement-breakpoint
 CREATE INDEX "courses_search_index" ON "courses" USING gin ("search") WITH (gin_pending_list_limit=256);--> statement-breakpoint

@@ -58,14 +58,16 @@ export function paginateMatches<Row extends { id: string }>(
   const ahead = and(paging.where, pastCursor) ?? sql`true`
   const sorted = sql`order by ${sql.join(order, sql`, `)}`
   const wanted = sql.raw(String(pageSize + 1))
+  const nearby = sql.raw(String(nearbyRows))
+  const listGoesOn = sql`exists (select from ${table} where ${ahead} ${sorted} offset ${nearby})`
 
   const onPage = sql`${id} = any(array(
     with near as materialized (
-      select ${id} from (select * from ${table} where ${ahead} ${sorted} limit ${sql.raw(String(nearbyRows))}) ${table}
+      select ${id} from (select * from ${table} where ${ahead} ${sorted} limit ${nearby}) ${table}
       where ${matching} ${sorted} limit ${wanted})
     select * from near
     union all (
       select ${id} from (select ${id}, ${time} from ${table} where ${ahead} and ${matching} offset 0) ${table}
-      where (select count(*) from near) < ${wanted} ${sorted} limit ${wanted})))`
+      where (select count(*) from near) < ${wanted} and ${listGoesOn} ${sorted} limit ${wanted})))`
   return paginate(query, { ...paging, where: onPage, cursor: undefined })
 }

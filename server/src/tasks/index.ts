@@ -7,6 +7,7 @@ import { eraseDueAccounts } from '../services/deletion/erasure'
 import { stopDueRenewals } from '../services/deletion/renewals'
 import { sweepFiles } from '../services/files/sweep'
 import { windUpSessions } from '../services/live/wind-up'
+import { unlistExpiredJobs } from '../services/jobs/jobs'
 import { forgetLapsedWindows } from '../services/rate-limits'
 import type { Task } from './task'
 
@@ -20,6 +21,7 @@ export const tasks: Task[] = [
   { name: 'erasure', cron: '*/15 * * * *', run: eraseDueAccounts },
   { name: 'unused-files', cron: '*/10 * * * *', run: sweepFiles },
   { name: 'live-sessions', cron: '* * * * *', run: windUpSessions },
+  { name: 'expired-jobs', cron: '1 * * * *', run: unlistExpiredJobs },
   {
     name: 'housekeeping',
     cron: '17 * * * *',

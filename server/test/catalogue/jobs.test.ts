@@ -81,6 +81,11 @@ describe('applying', () => {
     app.clock.advance(1)
     expect(refusalOf(await apply(late, job))).toEqual([409, 'job_closed'])
     expect(await seen()).toEqual([false, false])
+
+    await app.runTask('expired-jobs')
+    expect(await seen()).toEqual([false, false])
+    await (await app.signIn('admin')).put(`/admin/jobs/${job.id}`, { ...job, deadline: '2099-01-01' })
+    expect(await seen()).toEqual([true, true])
   })
 
   test.each([

@@ -23,8 +23,14 @@ export const jobs = pgTable(
     currency: text().notNull(),
     payPeriod: text({ enum: payPeriods }),
     deadline: date(),
+    /** The deadline, once it has passed. A new deadline differs from it, and lists the job again. */
+    passedDeadline: date(),
     open: boolean().notNull().default(true),
     createdAt: moment().notNull(),
+    /** Members' lists page by this, so that they never walk past closed or expired jobs. */
+    listedAt: moment().generatedAlwaysAs(
+      sql`case when open and (passed_deadline = deadline) is not true then created_at end`,
+    ),
     /** Visitors search it too, so it leaves out the company and the description. */
     search: searchColumn({
       words: sql`array[title] || skills`,
@@ -37,11 +43,12 @@ export const jobs = pgTable(
     }),
   },
   (job) => [
+    index().on(job.listedAt, job.id),
     index()
-      .on(job.createdAt, job.id)
-      .where(sql`${job.open}`),
+      .on(job.deadline)
+      .where(sql`listed_at is not null`),
     searchIndex(job.search),
-    index('all_jobs_by_age').on(job.createdAt, job.id),
+    index().on(job.createdAt, job.id),
   ],
 )
 

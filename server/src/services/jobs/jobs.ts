@@ -1,6 +1,6 @@
 import type { JobQuery } from '@wlj/contract/jobs'
 import { after, HOUR } from '@wlj/contract/time'
-import { desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, isNotNull, lt, sql } from 'drizzle-orm'
 import type { Context } from '../../core/context'
 import { found } from '../../core/errors'
 import { jobs } from '../../db/schema/jobs'
@@ -9,18 +9,29 @@ import { matches, paginateMatches } from '../../db/search'
 const { search, description, ...jobCard } = getTableColumns(jobs)
 
 /** A deadline passes when its date has ended everywhere, which is at UTC-12. */
-function isAccepting({ clock }: Context) {
-  const today = after(clock.now(), -12 * HOUR)
+const lastToday = ({ clock }: Context) =>
+  after(clock.now(), -12 * HOUR)
     .toISOString()
     .slice(0, 10)
-  return sql<boolean>`(${jobs.open} and (${jobs.deadline} is null or ${jobs.deadline} >= ${today}))`
+
+const isListed = isNotNull(jobs.listedAt)
+
+const isAccepting = (ctx: Context) =>
+  sql<boolean>`(${isListed} and (${jobs.deadline} < ${lastToday(ctx)}) is not true)`
+
+/** Without this, the list's last page would walk past every job that ever expired. */
+export async function unlistExpiredJobs(ctx: Context) {
+  const expired = and(isListed, lt(jobs.deadline, lastToday(ctx)))
+  // Even an update of no rows would empty the page cache.
+  if ((await ctx.db.$count(jobs, expired)) > 0)
+    await ctx.db.update(jobs).set({ passedDeadline: jobs.deadline }).where(expired)
 }
 
 export const listJobs = (ctx: Context, { cursor, q, ...facets }: JobQuery) =>
   paginateMatches(ctx.db.select(jobCard).from(jobs), {
     where: isAccepting(ctx),
     matching: matches(search, q, facets),
-    by: [jobs.createdAt, jobs.id],
+    by: [jobs.listedAt, jobs.id],
     direction: 'desc',
     timeOf: (job) => job.createdAt,
     cursor,
@@ -44,7 +55,7 @@ export async function listWantedSkills(ctx: Context) {
     .select({ skills: jobs.skills })
     .from(jobs)
     .where(isAccepting(ctx))
-    .orderBy(desc(jobs.createdAt), desc(jobs.id))
+    .orderBy(desc(jobs.listedAt), desc(jobs.id))
     .limit(sampledJobs)
   const rows = await ctx.db
     .select({ skill: sql<string>`mode() within group (order by skill collate "C")` })
