@@ -1,6 +1,5 @@
 import type { MemberQuery } from '@wlj/contract/admin/members'
 import { eq, inArray, isNotNull, or, sql } from 'drizzle-orm'
-import { union } from 'drizzle-orm/pg-core'
 import type { Context } from '../../core/context'
 import type { Database } from '../../db/database'
 import { users } from '../../db/schema/accounts'
@@ -8,17 +7,18 @@ import { firstOrder, subscriptions } from '../../db/schema/subscriptions'
 import { matches, paginateMatches } from '../../db/search'
 import { decide } from '../../gate/verdict'
 
-/** One branch for each thing that she might quote, so that each is read from its own index. */
-function accountsQuoting(db: Database, q: string) {
-  const ids = () => db.select({ id: users.id }).from(users)
+/** One condition for each thing that she might quote. Each has an index of its own. */
+function quoting(db: Database, q: string) {
   const emailStart = `${q.toLowerCase().replace(/[\\%_]/g, '\\$&')}%`
-  return union(
-    ids().where(sql`lower(${users.email}) like ${emailStart}`),
-    ids().where(eq(users.supportCode, q.replace(/[\s-]/g, '').toUpperCase())),
-    db
-      .select({ id: subscriptions.userId })
-      .from(subscriptions)
-      .where(eq(firstOrder(subscriptions.orderId), firstOrder(sql`${q}::text`))),
+  const buyers = db
+    .select({ id: subscriptions.userId })
+    .from(subscriptions)
+    .where(eq(firstOrder(subscriptions.orderId), firstOrder(sql`${q}::text`)))
+  return or(
+    matches(users.search, q),
+    sql`lower(${users.email}) like ${emailStart}`,
+    eq(users.supportCode, q.replace(/[\s-]/g, '').toUpperCase()),
+    sql`${users.id} = any(array(${buyers}))`,
   )
 }
 
@@ -28,9 +28,7 @@ const inGroup = (group: MemberQuery['group']) =>
 export async function listMembers({ db, clock }: Context, { q, group, cursor }: MemberQuery) {
   const { items, nextCursor } = await paginateMatches(db.select().from(users), {
     where: inGroup(group),
-    matching: q
-      ? or(matches(users.search, q), sql`${users.id} = any(array(${accountsQuoting(db, q)}))`)
-      : undefined,
+    matching: q ? quoting(db, q) : undefined,
     by: [users.createdAt, users.id],
     direction: 'desc',
     timeOf: (user) => user.createdAt,
