@@ -24,6 +24,6 @@
     @apply font-semibold text-accent underline-offset-2 hover:underline;
   }
   .control {
-    @apply min-h-11 w-full rounded-xl border border-transparent bg-field px-3.5 py-2.5 placeholder:text-muted focus-visible:outline-offset-0 aria-[invalid=true]:border-danger;
+    @apply min-h-11 w-full rounded-xl border border-transparent bg-field px-3.5 py-2.5 placeholder:text-muted focus-visible:outline-offset-0 aria-[invalid=true]:border-danger aria-[invalid=true]:outline-danger;
   }
 }

@@ -4,7 +4,11 @@ import { announce } from '@/lib/toast'
 import { Button, type Action, type ButtonProps } from './Button'
 import { Notice } from './Notice'
 
-const showModal = (dialog: HTMLDialogElement | null) => dialog?.showModal()
+function showModal(dialog: HTMLDialogElement) {
+  dialog.showModal()
+  // Closing, unlike removal, gives the focus back to the button that opened it.
+  return () => dialog.close()
+}
 
 /** Open for as long as it is rendered. The browser traps the focus and closes it on Escape. */
 export function Dialog({
@@ -20,9 +24,9 @@ export function Dialog({
   return (
     <dialog
       ref={showModal}
-      onClose={onClose}
+      onClose={({ currentTarget }) => currentTarget.open || onClose()}
       aria-labelledby={titleId}
-      className="w-[32rem] rounded-3xl border bg-card p-6 text-left text-sm font-normal text-ink shadow-2xl backdrop:bg-black/60"
+      className="!m-auto w-[32rem] rounded-3xl border bg-card p-6 text-left text-sm font-normal text-ink shadow-2xl backdrop:bg-black/60"
     >
       <h2 id={titleId} className="mb-2 text-xl font-extrabold tracking-tight">
         {title}

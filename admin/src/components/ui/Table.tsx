@@ -80,7 +80,7 @@ export function PagedTable<Row>({
 /** A row's title and a line under it. Its link covers the whole row. */
 export function RowLink({ to, title, detail }: { to: string; title: string; detail?: ReactNode }) {
   return (
-    <div className="min-w-0">
+    <div className="min-w-44">
       <Link to={to} className="row-link font-semibold after:absolute after:inset-0">
         {title}
       </Link>

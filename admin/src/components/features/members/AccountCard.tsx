@@ -3,7 +3,7 @@ import type { Member } from '@wlj/contract/admin/members'
 import { countryNames } from '@wlj/contract/countries'
 import { Card, Facts } from '@/components/ui/Card'
 import { ConfirmButton } from '@/components/ui/Dialog'
-import { formatDate, labelOf, nameOf } from '@/lib/format'
+import { formatDate, nameOf } from '@/lib/format'
 import { setRole, setSuspended } from '@/services/members'
 
 const roleWords: Record<Role, { name: string; effect: string }> = {
@@ -31,14 +31,13 @@ export function AccountCard({ member }: { member: Member }) {
         facts={{
           'Support code': member.supportCode,
           Email: member.email,
-          Role: labelOf(member.role),
           Country: member.country && countryNames[member.country],
           Joined: formatDate(member.createdAt),
           Profile: !member.womanConfirmed && 'Not finished',
         }}
       />
       {!member.deletionRequestedAt && (
-        <div className="mt-5 flex flex-wrap gap-3 border-t pt-5">
+        <div className="mt-5 grid grid-cols-2 gap-3 border-t pt-5">
           {roles
             .filter((role) => role !== member.role)
             .map((role) => (

@@ -21,11 +21,11 @@ export function MemberPage() {
         >
           <Verdict member={member} />
           <div className="grid items-start gap-5 xl:grid-cols-[minmax(0,1fr)_23rem]">
+            <History memberId={id} />
             <div className="min-w-0 space-y-5">
-              <History memberId={id} />
+              <Purchases member={member} />
               <AccountCard member={member} />
             </div>
-            <Purchases member={member} />
           </div>
         </Page>
       )}

@@ -22,7 +22,9 @@ const columns: Columns<Member> = {
   'Support code': (member) => <span className="tracking-wider">{member.supportCode}</span>,
   Status: (member) => (
     <div className="flex flex-wrap gap-2">
-      {member.role === 'member' && <StandingPill standing={member.verdict} />}
+      {member.role === 'member' && !member.suspendedAt && !member.deletionRequestedAt && (
+        <StandingPill standing={member.verdict} />
+      )}
       <AccountPills member={member} />
     </div>
   ),

@@ -16,7 +16,7 @@ const nextTry = (dueAt: string) => (Date.parse(dueAt) > Date.now() ? fromNow(due
 export function Purchases({ member }: { member: MemberDetail }) {
   const { purchases, waiting, heldElsewhere } = member
   return (
-    <div className="min-w-0 space-y-5">
+    <>
       {waiting.map((sent) => (
         <Card key={sent.tokenTail} title="Sent by her phone" aside={<Pill tone="warning">Unconfirmed</Pill>}>
           <Facts
@@ -39,7 +39,7 @@ export function Purchases({ member }: { member: MemberDetail }) {
           <p className="text-muted">None. A purchase shows here as soon as her phone sends it.</p>
         </Card>
       )}
-    </div>
+    </>
   )
 }
 

@@ -71,7 +71,7 @@ function whyVerdict(member: MemberDetail): Why {
   const { access, reason } = member.verdict
   const purchase = decidingPurchase(member)
   const onExpiry = purchase?.expiresAt ? ` on ${formatDate(purchase.expiresAt)}` : ''
-  const stillLocked = 'If her phone shows a lock, check that her support code in Account matches this one.'
+  const stillLocked = `If her phone shows a lock, she may be in another account: Account in her app should show ${member.supportCode}.`
   const fixPayment = 'Ask her to tap Fix payment in the app and update her card in Google Play.'
 
   if (reason !== 'staff' && purchase?.leewayEndsAt) return whyOverdue(access, purchase.leewayEndsAt, onExpiry)
@@ -132,7 +132,7 @@ const whyOverdue = (access: boolean, leewayEndsAt: string, onExpiry: string): Wh
 
 function howItEnded(purchase: MemberPurchase | undefined, onExpiry: string) {
   if (purchase?.replaced) return 'her plan was replaced by one that is not on this account'
-  if (purchase?.refundListed) return 'her payment was refunded, which ended her subscription'
+  if (purchase?.refundListed) return `her subscription ended${onExpiry}, after a refund`
   if (purchase?.storeState === 'canceled')
     return `her subscription was canceled, and her paid time ended${onExpiry}`
   return `her subscription ended${onExpiry}`

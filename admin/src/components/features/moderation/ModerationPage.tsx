@@ -84,7 +84,7 @@ function Reported({ item }: { item: ReportedItem }) {
           <p className="flex items-center gap-2 font-semibold text-danger">
             <Flag size={16} />
             {counted(item.reportCount, 'report')}
-            <span className="text-xs font-normal text-muted">first {fromNow(item.firstReportedAt)}</span>
+            <span className="text-xs font-normal text-muted">the first {fromNow(item.firstReportedAt)}</span>
           </p>
           <ul className="list-disc space-y-1 pl-5 text-muted">
             {[...new Set(item.reasons)].map((reason) => (

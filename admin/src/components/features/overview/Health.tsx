@@ -34,7 +34,9 @@ function signsOf({
 }: GateOverview): Record<string, Sign> {
   const daily = taskSign(dailyCheck, asOf)
   const failing = latest && (!answeredAt || latest.lastAt > answeredAt)
-  const lastAnswer = answeredAt ? `Last answered ${fromNow(answeredAt)}.` : 'It has not answered a check yet.'
+  const lastAnswer = answeredAt
+    ? `Its last good answer came ${fromNow(answeredAt)}.`
+    : 'It has not answered a check yet.'
   return {
     'The store': { well: !failing, text: failing ? `${latest.message}. ${lastAnswer}` : lastAnswer },
     'Daily check':

@@ -75,7 +75,7 @@ function Figures({ overview: { standings, unacknowledged } }: { overview: GateOv
       tone: 'warning',
       value: total(({ reason }) => reason === 'payment_failed'),
     },
-    { label: 'Unacknowledged', icon: Hourglass, tone: 'staff', value: unacknowledged.count },
+    { label: 'To acknowledge', icon: Hourglass, tone: 'staff', value: unacknowledged.count },
   ] as const
 
   return (
