@@ -2,10 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
 import { Platform } from 'react-native'
 import { enableScreens } from 'react-native-screens'
 import { MoreScreen } from '@/components/features/account/MoreScreen'
+import type { JobFilters } from '@/components/features/jobs/JobFilterBar'
 import { JobsScreen } from '@/components/features/jobs/JobsScreen'
 import { LearnScreen } from '@/components/features/learn/LearnScreen'
 import { LiveScreen } from '@/components/features/live/LiveScreen'
 import { MediaScreen } from '@/components/features/media/MediaScreen'
+import { NowPlaying } from '@/components/features/media/NowPlaying'
 import { roomIcons } from '@/components/layout/routes'
 import { t } from '@/src/i18n'
 import { TabBar, type TabLook } from './TabBar'
@@ -13,7 +15,7 @@ import { TabBar, type TabLook } from './TabBar'
 export type TabParams = {
   Learn: undefined
   Live: undefined
-  Jobs: undefined
+  Jobs: JobFilters | undefined
   Media: undefined
   More: undefined
 }
@@ -35,7 +37,12 @@ export function HomeTabs() {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
-      tabBar={(props) => <TabBar {...props} looks={looks} />}
+      tabBar={(props) => (
+        <>
+          <NowPlaying />
+          <TabBar {...props} looks={looks} />
+        </>
+      )}
     >
       <Tabs.Screen name="Learn" component={LearnScreen} />
       <Tabs.Screen name="Live" component={LiveScreen} />

@@ -2,16 +2,18 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { use, type ReactNode } from 'react'
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { gutter, tabBar } from '@/src/theme/tokens'
+import { usePodcast } from '@/src/stores/podcast'
+import { gutter, nowPlaying, tabBar } from '@/src/theme/tokens'
 
 /** Padding for scrolling content, whose end must clear the tab bar or the home bar. */
 export function useContentPadding() {
   const underTabs = use(BottomTabBarHeightContext) !== undefined
   const { bottom } = useSafeAreaInsets()
+  const playerHeight = usePodcast(({ episode }) => (episode ? nowPlaying.height + nowPlaying.gap : 0))
   return {
     paddingHorizontal: gutter,
     paddingTop: 8,
-    paddingBottom: bottom + 24 + (underTabs ? tabBar.height + tabBar.gap : 0),
+    paddingBottom: bottom + 24 + (underTabs ? tabBar.height + tabBar.gap + playerHeight : 0),
   }
 }
 

@@ -31,6 +31,10 @@ export function formatMinutes(total: number) {
   return minutes === 0 ? t('common.hours', { hours }) : t('common.hoursAndMinutes', { hours, minutes })
 }
 
+/** A place in a recording, as `m:ss`. */
+export const formatClock = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`
+
 export function formatMoney(amount: number, currency: string) {
   const digits = Number.isInteger(amount) ? { minimumFractionDigits: 0, maximumFractionDigits: 0 } : {}
   return amount.toLocaleString(locale, { style: 'currency', currency, ...digits })

@@ -7,7 +7,13 @@ import { endLogin, useLogin } from '@/src/stores/login'
 import { ApiError } from './api-error'
 import { noteAnswer, noteSilence, requestTimeout } from './connection'
 
-export const client = axios.create({ baseURL: apiUrl, timeout: requestTimeout, validateStatus: null })
+export const client = axios.create({
+  baseURL: apiUrl,
+  timeout: requestTimeout,
+  validateStatus: null,
+  // A list repeats its name, with no brackets.
+  paramsSerializer: { indexes: null },
+})
 
 /** A paid route turned her away. */
 export const subscriptionRequired = createSignal()

@@ -80,4 +80,5 @@ export const typeScale = {
 } satisfies Record<string, [number, number]>
 
 export const gutter = 20
+export const nowPlaying = { height: 60, gap: 8 }
 export const tabBar = { height: 74, gap: 12 }

@@ -1,4 +1,4 @@
-import type { JobPage } from '@wlj/contract/jobs'
+import type { JobPage, JobPreview } from '@wlj/contract/jobs'
 import { View } from 'react-native'
 import { LockMark, RoomCard } from '@/components/layout/RoomCard'
 import { Avatar } from '@/components/ui/Avatar'
@@ -14,7 +14,7 @@ import { formatPay } from './pay'
 export function JobCard({ job }: { job: Listed<JobPage> }) {
   const pay = formatPay(job)
   return (
-    <RoomCard room="jobs" name={job.title} locked={job.locked}>
+    <RoomCard room="jobs" name={job.title} locked={job.locked} to={{ screen: 'Job', params: { id: job.id } }}>
       <View className="flex-row items-start gap-3">
         {job.locked ? <IconCircle name="briefcase" /> : <Avatar name={job.company} />}
         <View className="flex-1">
@@ -31,11 +31,7 @@ export function JobCard({ job }: { job: Listed<JobPage> }) {
         </View>
         {job.locked && <LockMark />}
       </View>
-      <View className="flex-row flex-wrap gap-1.5">
-        <Badge label={t(`jobs.modes.${job.mode}`)} />
-        <Badge tone="muted" label={t(`jobs.types.${job.type}`)} />
-        {job.flexible && <Badge tone="muted" label={t('jobs.flexible')} />}
-      </View>
+      <JobTerms job={job} />
       {job.skills.length > 0 && <Fact icon="tag" label={job.skills.slice(0, 4).join(' · ')} />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1 border-t border-line pt-3">
         <Text variant="caption" tone="muted">
@@ -53,5 +49,15 @@ export function JobCard({ job }: { job: Listed<JobPage> }) {
         )}
       </View>
     </RoomCard>
+  )
+}
+
+export function JobTerms({ job }: { job: JobPreview }) {
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      <Badge label={t(`jobs.modes.${job.mode}`)} />
+      <Badge tone="muted" label={t(`jobs.types.${job.type}`)} />
+      {job.flexible && <Badge tone="muted" label={t('jobs.flexible')} />}
+    </View>
   )
 }

@@ -10,7 +10,13 @@ import type { Listed } from '@/src/services/pages'
 
 export function CourseTile({ course }: { course: Listed<CoursePage> }) {
   return (
-    <RoomCard room="learn" name={course.title} locked={course.locked} className="gap-0 p-0">
+    <RoomCard
+      room="learn"
+      name={course.title}
+      locked={course.locked}
+      to={{ screen: 'Course', params: { id: course.id } }}
+      className="gap-0 p-0"
+    >
       <Cover subject={course.category} seed={course.id} className="min-h-32 justify-between gap-4 p-5">
         <View className="flex-row items-start justify-between gap-3">
           <Badge tone="white" label={course.category} />

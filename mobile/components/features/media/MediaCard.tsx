@@ -16,6 +16,7 @@ export function MediaCard({ item }: { item: Listed<MediaItemPage> }) {
       room="media"
       name={item.title}
       locked={item.locked}
+      to={{ screen: 'MediaItem', params: { id: item.id, kind: item.kind } }}
       className="flex-row items-center gap-4 p-3 pr-4"
     >
       <Cover
