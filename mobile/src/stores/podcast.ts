@@ -7,7 +7,7 @@ import { reportFailure } from '@/src/services/failures'
 import { fetchFileUrl } from '@/src/services/files'
 import { onSignOut } from './login'
 
-export type Episode = { id: string; title: string; topic: string; mediaKey: string }
+export type Episode = { id: string; title: string; mediaKey: string }
 
 export type Playback = {
   episode: Episode | null
@@ -45,7 +45,7 @@ function follow({ error, isLoaded, playing, isBuffering, currentTime, duration }
   } else if (awaitingSource) {
     if (!isLoaded) return
     awaitingSource = false
-    usePodcast.setState({ duration })
+    usePodcast.setState({ duration: duration || 0 })
     void player?.seekTo(position)
     resume()
   } else {
@@ -53,6 +53,8 @@ function follow({ error, isLoaded, playing, isBuffering, currentTime, duration }
     usePodcast.setState({
       phase: playing || (isBuffering && phase === 'playing') ? 'playing' : 'paused',
       position: currentTime,
+      // A stream may learn its length only after it has started.
+      ...(duration > 0 && { duration }),
     })
   }
 }

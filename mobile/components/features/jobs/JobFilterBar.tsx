@@ -19,10 +19,6 @@ export function JobFilterBar({
   filters: { q = '', mode, type, flexible, skill: chosen = [] },
   onChange,
 }: Props) {
-  const wanted =
-    useQuery({ queryKey: ['job-skills'], queryFn: listWantedSkills, meta: { persist: true } }).data?.skills ??
-    []
-  const offered = new Map([...useMe().skills, ...wanted].map((skill) => [skill.toLowerCase(), skill]))
   const choose = (skills: string[]) => onChange({ skill: skills.length > 0 ? skills : undefined })
   return (
     <>
@@ -44,19 +40,14 @@ export function JobFilterBar({
           value={type}
           onChange={(type) => onChange({ type })}
         />
-        <FilterChip
-          label={t('jobs.skill')}
-          choices={[...offered.values()].map((skill) => ({ value: skill, label: skill }))}
-          value={undefined}
-          onChange={(skill) => choose(skill ? [skill] : [])}
-        />
+        <SkillChip chosen={chosen} onChange={choose} />
         <Chip
           label={t('jobs.flexible')}
           selected={flexible}
           onPress={() => onChange({ flexible: flexible ? undefined : true })}
         />
       </ChipRail>
-      {chosen.length > 0 && (
+      {chosen.length > 1 && (
         <ChipRail>
           {chosen.map((name) => (
             <Chip
@@ -71,5 +62,22 @@ export function JobFilterBar({
         </ChipRail>
       )}
     </>
+  )
+}
+
+/** Offers her own skills, then those most asked for. She picks one; a certificate can bring several. */
+function SkillChip({ chosen, onChange }: { chosen: string[]; onChange: (skills: string[]) => void }) {
+  const wanted = useQuery({ queryKey: ['job-skills'], queryFn: listWantedSkills, meta: { persist: true } })
+  const skills = [...useMe().skills, ...(wanted.data?.skills ?? []), ...chosen]
+  const distinct = [...new Map(skills.map((skill) => [skill.toLowerCase(), skill])).values()]
+  const several =
+    chosen.length > 1 ? [{ value: chosen, label: t('jobs.severalSkills', { count: chosen.length }) }] : []
+  return (
+    <FilterChip<string | string[]>
+      label={t('jobs.skill')}
+      choices={[...several, ...distinct.map((skill) => ({ value: skill, label: skill }))]}
+      value={several[0]?.value ?? chosen[0]}
+      onChange={(choice = []) => onChange([choice].flat())}
+    />
   )
 }

@@ -78,7 +78,7 @@ function Item({ item }: { item: MediaItemDetail }) {
           {!item.locked && <Fact icon="calendar" label={formatDate(item.publishedAt)} />}
         </View>
       </View>
-      {kind === 'podcast' && mediaKey && <PodcastControls episode={{ id, title, topic, mediaKey }} />}
+      {kind === 'podcast' && mediaKey && <PodcastControls episode={{ id, title, mediaKey }} />}
       {!item.locked && <Prose text={item.body} />}
     </Screen>
   )

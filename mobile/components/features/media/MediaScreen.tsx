@@ -1,10 +1,11 @@
-import { mediaKinds } from '@wlj/contract/media'
+import { mediaKinds, type MediaQuery } from '@wlj/contract/media'
 import { useState } from 'react'
+import { View } from 'react-native'
 import { RoomHeader } from '@/components/layout/Headers'
 import { noMatches } from '@/components/layout/no-matches'
 import { PagedList } from '@/components/layout/PagedList'
 import { roomIcons } from '@/components/layout/routes'
-import { ChipRail, Choices, type Choice } from '@/components/ui/Chips'
+import { Chip, ChipRail, Choices } from '@/components/ui/Chips'
 import type { EmptyStateProps } from '@/components/ui/EmptyState'
 import { SearchField } from '@/components/ui/SearchField'
 import { t } from '@/src/i18n'
@@ -12,39 +13,26 @@ import { listMediaItems, listSavedItems } from '@/src/services/media'
 import { usePages } from '@/src/services/pages'
 import { MediaCard } from './MediaCard'
 
-type Shelf = (typeof mediaKinds)[number] | 'saved' | undefined
-
-const shelves: Choice<Shelf>[] = [
+const kinds = [
   { value: undefined, label: t('common.all') },
-  { value: 'saved', label: t('media.saved'), icon: 'bookmark' },
   ...mediaKinds.map((kind) => ({ value: kind, label: t(`media.shelves.${kind}`) })),
 ]
 
 export function MediaScreen() {
-  const [shelf, setShelf] = useState<Shelf>()
-  const [typed, setTyped] = useState('')
-  const q = typed || undefined
+  const [saved, setSaved] = useState(false)
+  const [filters, setFilters] = useState<MediaQuery>({})
+  const filtered = Object.values(filters).some(Boolean)
   const query = usePages(
-    ['media-items', shelf ?? 'all', typed],
-    (cursor) =>
-      shelf === 'saved' ? listSavedItems({ q, cursor }) : listMediaItems({ kind: shelf, q, cursor }),
-    { persist: !q, paid: true },
+    ['media-items', saved ? 'saved' : 'all', filters],
+    (cursor) => (saved ? listSavedItems : listMediaItems)({ ...filters, cursor }),
+    { persist: !filters.q, paid: true },
   )
 
-  function showAll() {
-    setShelf(undefined)
-    setTyped('')
-  }
   function empty(): EmptyStateProps {
-    if (q) return noMatches(showAll)
-    if (shelf !== 'saved')
-      return { icon: roomIcons.media, title: t('media.emptyTitle'), hint: t('media.emptyHint') }
-    return {
-      icon: 'bookmark',
-      title: t('media.nothingSaved'),
-      hint: t('media.nothingSavedHint'),
-      action: { label: t('media.browse'), onPress: showAll },
-    }
+    if (filtered) return noMatches(() => setFilters({}))
+    if (!saved) return { icon: roomIcons.media, title: t('media.emptyTitle'), hint: t('media.emptyHint') }
+    const action = { label: t('media.browse'), onPress: () => setSaved(false) }
+    return { icon: 'bookmark', title: t('media.nothingSaved'), hint: t('media.nothingSavedHint'), action }
   }
 
   return (
@@ -54,9 +42,27 @@ export function MediaScreen() {
       top={
         <>
           <RoomHeader room="media" />
-          <SearchField label={t('media.search')} value={typed} onSearch={setTyped} />
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1">
+              <SearchField
+                label={t('media.search')}
+                value={filters.q ?? ''}
+                onSearch={(q) => setFilters({ ...filters, q: q || undefined })}
+              />
+            </View>
+            <Chip
+              icon="bookmark"
+              label={t('media.saved')}
+              selected={saved}
+              onPress={() => setSaved(!saved)}
+            />
+          </View>
           <ChipRail>
-            <Choices choices={shelves} value={shelf} onChange={setShelf} />
+            <Choices
+              choices={kinds}
+              value={filters.kind}
+              onChange={(kind) => setFilters({ ...filters, kind })}
+            />
           </ChipRail>
         </>
       }

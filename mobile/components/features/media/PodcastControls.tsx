@@ -93,7 +93,7 @@ export function PodcastControls({ episode }: { episode: Episode }) {
           </Text>
         )}
       </View>
-      <View className="flex-row items-center justify-center gap-6">
+      <View className="mt-1 flex-row items-center justify-center gap-6">
         <IconButton
           icon="rotate-ccw"
           label={t('media.back', { seconds: skipSeconds })}

@@ -13,6 +13,7 @@ export const jobs = {
   mode: 'Where',
   type: 'Type',
   skill: 'Skill',
+  severalSkills: '{{count}} skills',
   job: 'Job',
   about: 'About the job',
   skills: 'Skills',

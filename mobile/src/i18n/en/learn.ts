@@ -3,7 +3,6 @@ export const learn = {
   levels: { beginner: 'Beginner', intermediate: 'Intermediate', advanced: 'Advanced' },
   search: 'Search courses',
   level: 'Level',
-  allCourses: 'All courses',
   inProgress: 'In progress',
   myCourses: 'My courses',
   myCoursesHint: 'Your progress and certificates',
