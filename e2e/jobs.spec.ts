@@ -94,6 +94,8 @@ test('mode, type, skill and flexible hours filter together', async ({ page, peop
 test('a long list keeps only the cards near the screen', async ({ page, people }) => {
   const her = await people.member()
   const { items } = await her.get<{ items: object[] }>('/jobs')
+  // A browser may never find an idle moment, and the list must not wait for one.
+  await page.addInitScript('window.requestIdleCallback = () => 1')
   let served = 0
   await page.route(/\/jobs(\?cursor=.*)?$/, (route) => {
     const more = Array.from({ length: 20 }, () => ({
@@ -105,6 +107,7 @@ test('a long list keeps only the cards near the screen', async ({ page, people }
   })
   await signInAs(page, her)
   await visit(page, 'Jobs')
+  await expect(button(page, 'Opening 12')).toBeAttached()
   await button(page, 'Opening 1').hover()
   await expect
     .poll(async () => (await page.mouse.wheel(0, 3000), served), { intervals: [100], timeout: 40_000 })

@@ -82,9 +82,9 @@ test('the last lesson earns a certificate that prints her name as typed, and lea
   await expect(printed.locator('h2')).toHaveText(name)
   await expect(printed.locator('h3')).toHaveText(title)
 
-  const asked = page.waitForRequest(/\/jobs\?skill=Freelancing&skill=Pricing&skill=Negotiation$/)
+  const asked = page.waitForResponse(/\/jobs\?skill=Freelancing&skill=Pricing&skill=Negotiation$/)
   await tap(page, 'Jobs that use these skills')
-  const { items } = await (await (await asked).response())?.json()
+  const { items } = await (await asked).json()
   await expect(button(page, items[0].title)).toBeVisible()
   await expect(button(page, 'Remove Pricing')).toBeVisible()
 })

@@ -1,6 +1,6 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
-import { FlatList, RefreshControl, View } from 'react-native'
+import { FlatList, InteractionManager, Platform, RefreshControl, View } from 'react-native'
 import { Button } from '@/components/ui/Button'
 import { EmptyState, type EmptyStateProps } from '@/components/ui/EmptyState'
 import { CardSkeletons } from '@/components/ui/Skeleton'
@@ -16,6 +16,9 @@ import { OfflineBanner } from './OfflineBanner'
 import type { Room } from './routes'
 import { Frame, useContentPadding } from './Screen'
 import { useShown } from './use-shown'
+
+// Without a deadline, a list in a browser draws more rows only at an idle moment, which may never come.
+if (Platform.OS === 'web') InteractionManager.setDeadline(50)
 
 type Props<P extends AnyPage> = {
   query: UseInfiniteQueryResult<InfiniteData<P>>
