@@ -41,7 +41,15 @@ export type SubscriptionStatus = Wire<typeof SubscriptionStatus>
 export const RefreshedStatus = SubscriptionStatus.extend({ storeAnswered: z.boolean() })
 export type RefreshedStatus = Wire<typeof RefreshedStatus>
 
-export const VerifyInput = z.object({ purchaseToken: text(1, 2000) })
+/** In bytes, since that is what an index on the token can run out of. */
+const maxTokenSize = 2000
+
+export const VerifyInput = z.object({
+  purchaseToken: text(1, maxTokenSize).refine(
+    (token) => new TextEncoder().encode(token).length <= maxTokenSize,
+    `Use at most ${maxTokenSize} bytes`,
+  ),
+})
 
 export const Plan = z.object({
   productId: z.string(),

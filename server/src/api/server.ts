@@ -1,7 +1,7 @@
 import swagger from '@fastify/swagger'
 import { ErrorBody } from '@wlj/contract/errors'
 import { SECOND } from '@wlj/contract/time'
-import Fastify, { LogController, type FastifyBaseLogger } from 'fastify'
+import Fastify, { errorCodes, LogController, type FastifyBaseLogger } from 'fastify'
 import {
   jsonSchemaTransform,
   serializerCompiler,
@@ -66,12 +66,15 @@ function closePromptly(api: Api) {
   })
 }
 
-/** Many clients say "JSON" on every call, also when they send no body. */
+/** Many clients name a type on every call, also when they send no body. */
 function acceptJson(api: Api) {
   const parse = api.getDefaultJsonParser('error', 'error')
   api.removeAllContentTypeParsers()
   api.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
     body === '' ? done(null, undefined) : parse(request, body, done),
+  )
+  api.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) =>
+    done(body === '' || request.is404 ? null : new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE()),
   )
 }
 

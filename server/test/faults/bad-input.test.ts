@@ -135,5 +135,19 @@ test('a bad cursor, address or content type is named', async () => {
   expect((await member.get('/app/%c0')).body).toMatchObject({ code: 'invalid_input', field: 'url' })
   expect((await member.get('/app/..%2f..%2fpackage.json')).status).toBe(404)
   expect((await member.put('/me/profile', 'a=b', { 'content-type': 'text/plain' })).status).toBe(415)
-  expect((await member.post('/subscriptions/refresh', '', json)).status).toBe(200)
+})
+
+test.each(['application/json', 'application/x-www-form-urlencoded', 'text/plain;charset=UTF-8'])(
+  'an empty body is no body, also when the client calls it %s',
+  async (type) => {
+    const headers = { 'content-type': type }
+    expect((await people.member.post('/subscriptions/refresh', '', headers)).status).toBe(200)
+    expect((await people.member.put('/me/profile', '', headers)).body.field).toBe('body')
+    expect((await people.member.post('/nowhere', '{}', headers)).status).toBe(404)
+  },
+)
+
+test('a purchase token of few characters and many bytes is refused by name', async () => {
+  const token = Array.from({ length: 1500 }, (_, n) => String.fromCodePoint(0x4e00 + ((n * n) % 20_011)))
+  expect((await people.member.verify(token.join(''))).body).toMatchObject({ field: 'purchaseToken' })
 })
