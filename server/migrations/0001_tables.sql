@@ -333,6 +333,7 @@ CREATE TABLE "subscriptions" (
 CREATE TABLE "unverified_tokens" (
 	"user_id" uuid NOT NULL,
 	"purchase_token" text NOT NULL,
+	"arrival" bigint GENERATED ALWAYS AS IDENTITY (sequence name "unverified_tokens_arrival_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"sent_at" timestamp (3) with time zone NOT NULL,
 	"retry_at" timestamp (3) with time zone NOT NULL,
 	"attempts" integer DEFAULT 0 NOT NULL,
@@ -431,4 +432,5 @@ CREATE INDEX "subscriptions_check_due_at_index" ON "subscriptions" USING btree (
 CREATE INDEX "subscriptions_by_first_order" ON "subscriptions" USING btree (upper(split_part("order_id", '..', 1)));--> statement-breakpoint
 CREATE INDEX "subscriptions_linked_token_index" ON "subscriptions" USING btree ("linked_token") WHERE "subscriptions"."linked_token" is not null;--> statement-breakpoint
 CREATE INDEX "subscriptions_acknowledge_due_at_index" ON "subscriptions" USING btree ("acknowledge_due_at") WHERE "subscriptions"."acknowledge_due_at" is not null;--> statement-breakpoint
+CREATE INDEX "unverified_tokens_purchase_token_index" ON "unverified_tokens" USING btree ("purchase_token");--> statement-breakpoint
 CREATE INDEX "unverified_tokens_retry_at_index" ON "unverified_tokens" USING btree ("retry_at");

@@ -1,10 +1,15 @@
 import { Id } from '@wlj/contract/fields'
-import { and, eq, exists, inArray, notInArray, sql } from 'drizzle-orm'
+import { and, eq, exists, inArray, isNotNull, notInArray, sql } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
 import type { Context } from '../core/context'
 import { only, type Database } from '../db/database'
 import { users } from '../db/schema/accounts'
-import { subscriptions, type StoreState, type Subscription } from '../db/schema/subscriptions'
+import {
+  subscriptions,
+  unverifiedTokens,
+  type StoreState,
+  type Subscription,
+} from '../db/schema/subscriptions'
 import type { AskedQuestion, CheckResult } from './check'
 import { recordCheck } from './history'
 import { firstInLine, nextCheck } from './schedule'
@@ -12,17 +17,25 @@ import type { StorePurchase } from './store'
 
 const unpaidStates: StoreState[] = ['pending', 'abandoned']
 
+/** A payment that never went through can also end as canceled or expired, but then with no expiry. */
+const wasPaid = ({ storeState, expiresAt }: Pick<Subscription, 'storeState' | 'expiresAt'>) =>
+  !unpaidStates.includes(storeState) && expiresAt !== null
+
+const withLinked = (purchaseToken: string, { linkedToken }: Pick<StorePurchase, 'linkedToken'>) =>
+  linkedToken ? [purchaseToken, linkedToken] : [purchaseToken]
+
 export async function saveAnswer(
   ctx: Context,
   { purchaseToken, trigger, senderId, ticket }: AskedQuestion,
   purchase: StorePurchase,
 ): Promise<CheckResult> {
   const now = ctx.clock.now()
-  const tokens = purchase.linkedToken ? [purchaseToken, purchase.linkedToken] : [purchaseToken]
 
   const { saved, ...result } = await ctx.db.transaction(async (tx) => {
-    const before = await lockPurchase(tx, purchaseToken, tokens)
-    const userId = before?.userId ?? (senderId && ((await namedOwner(tx, purchase)) ?? senderId))
+    const before = await lockPurchase(tx, purchaseToken, withLinked(purchaseToken, purchase))
+    const userId =
+      before?.userId ??
+      (senderId && ((await namedOwner(tx, purchase)) ?? (await firstSender(tx, purchaseToken)) ?? senderId))
     // Her account was erased while we were asking.
     if (!userId) return { outcome: 'outdated' as const }
 
@@ -36,7 +49,7 @@ export async function saveAnswer(
           .onConflictDoUpdate({ target: subscriptions.purchaseToken, set: fields })
           .returning(),
       )
-      if (!before || purchase.linkedToken) await retireReplaced(tx, tokens)
+      if (!before || saved.linkedToken) await retireReplaced(tx, saved)
     }
 
     const outcome = !saved ? 'outdated' : differs(before, saved) ? 'changed' : 'unchanged'
@@ -74,9 +87,21 @@ async function namedOwner(tx: Database, { storeAccountId }: StorePurchase) {
   return owner?.id
 }
 
+/** The first to send it may have met an outage, and still be waiting for our retry. */
+async function firstSender(tx: Database, purchaseToken: string) {
+  const [first] = await tx
+    .select({ userId: unverifiedTokens.userId })
+    .from(unverifiedTokens)
+    .where(eq(unverifiedTokens.purchaseToken, purchaseToken))
+    .orderBy(unverifiedTokens.arrival)
+    .limit(1)
+  return first?.userId
+}
+
 function toFields(purchase: StorePurchase, before: Subscription | undefined, ticket: number, now: Date) {
-  const { state: storeState, expiresAt, autoRenews } = purchase
-  const paid = !unpaidStates.includes(storeState)
+  const { state: storeState, autoRenews } = purchase
+  const expiresAt = purchase.expiresAt ?? (before && wasPaid(before) ? before.expiresAt : null)
+  const paid = wasPaid({ storeState, expiresAt })
   const acknowledged = Boolean(before?.acknowledged) || (paid && !purchase.awaitsAcknowledgement)
   const owesAcknowledgement = paid && !acknowledged && storeState !== 'expired'
   const askedBeforeRefund = ticket < (before?.refundTicket ?? 0)
@@ -100,7 +125,7 @@ function toFields(purchase: StorePurchase, before: Subscription | undefined, tic
 }
 
 /** An old plan stops counting once the new one is paid, in whichever order their tokens reach us. */
-async function retireReplaced(tx: Database, tokens: string[]) {
+async function retireReplaced(tx: Database, row: Subscription) {
   const successor = alias(subscriptions, 'successor')
   const paidSuccessor = tx
     .select({ id: successor.id })
@@ -109,12 +134,15 @@ async function retireReplaced(tx: Database, tokens: string[]) {
       and(
         eq(successor.linkedToken, subscriptions.purchaseToken),
         notInArray(successor.storeState, unpaidStates),
+        isNotNull(successor.expiresAt),
       ),
     )
   await tx
     .update(subscriptions)
     .set({ replaced: true })
-    .where(and(inArray(subscriptions.purchaseToken, tokens), exists(paidSuccessor)))
+    .where(
+      and(inArray(subscriptions.purchaseToken, withLinked(row.purchaseToken, row)), exists(paidSuccessor)),
+    )
 }
 
 const differs = (before: Subscription | undefined, saved: Subscription) =>

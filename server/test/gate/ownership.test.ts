@@ -33,6 +33,17 @@ test("a purchase that names an account which is not ours is its first sender's",
   }
 })
 
+test('a token first sent during an outage is hers, though another account is first after it', async () => {
+  const [her, other] = [await app.signIn(), await app.signIn()]
+  const token = play.sell('ACTIVE', clock.in(DAY))
+  play.intercept = () => googleError(503)
+  for (const sender of [her, other, her]) expect((await sender.verify(token)).status).toBe(503)
+
+  play.intercept = undefined
+  expect((await other.verify(token)).body.code).toBe('purchase_taken')
+  expect([await her.isOpen(), await other.isOpen()]).toEqual([true, false])
+})
+
 test('of ten accounts that send one token at once, one gets it', async () => {
   const token = play.sell('ACTIVE', clock.in(DAY))
   const women = await Promise.all(Array.from({ length: 10 }, () => app.signIn()))

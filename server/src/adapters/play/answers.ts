@@ -50,6 +50,15 @@ function parse<Schema extends z.ZodType>(schema: Schema, body: unknown): z.outpu
   return result.data
 }
 
+/**
+ * If Play does not say, we acknowledge: once too often costs a call, and once too seldom has her
+ * purchase refunded. A pause starts only after a whole period, so by then it has been done.
+ */
+function awaitsAcknowledgement(said: string | null | undefined, state: StoreState) {
+  if (said === 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED') return false
+  return said === 'ACKNOWLEDGEMENT_STATE_PENDING' || state !== 'paused'
+}
+
 export function toPurchase(body: unknown, ourProductIds: string[]): StorePurchase {
   const answer = parse(SubscriptionAnswer, body)
   const items = answer.lineItems.filter((item) => ourProductIds.includes(item.productId))
@@ -72,7 +81,7 @@ export function toPurchase(body: unknown, ourProductIds: string[]): StorePurchas
     expiresAt: current.expiryTime ?? null,
     // In that change the current item stops and the next one renews, so she must not be locked between them.
     autoRenews: items.some((item) => item.autoRenewingPlan?.autoRenewEnabled),
-    awaitsAcknowledgement: answer.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING',
+    awaitsAcknowledgement: awaitsAcknowledgement(answer.acknowledgementState, state),
     linkedToken: answer.linkedPurchaseToken ?? null,
     storeAccountId: answer.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
   }

@@ -76,11 +76,17 @@ export const unverifiedTokens = pgTable(
   {
     userId: ownerId(),
     purchaseToken: text().notNull(),
+    /** Orders the accounts that sent one token. Sending it again keeps her place. */
+    arrival: bigint({ mode: 'number' }).generatedAlwaysAsIdentity(),
     sentAt: moment().notNull(),
     retryAt: moment().notNull(),
     attempts: integer().notNull().default(0),
   },
-  (row) => [primaryKey({ columns: [row.userId, row.purchaseToken] }), index().on(row.retryAt)],
+  (row) => [
+    primaryKey({ columns: [row.userId, row.purchaseToken] }),
+    index().on(row.purchaseToken),
+    index().on(row.retryAt),
+  ],
 )
 
 /** Her history: every check, failures included. */
