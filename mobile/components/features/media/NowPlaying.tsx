@@ -30,7 +30,7 @@ export function NowPlaying() {
     <View
       role="group"
       aria-label={t('media.nowPlaying')}
-      className="absolute left-[5%] w-[90%] flex-row items-center gap-3 rounded-full border border-line bg-card px-2"
+      className="absolute left-[5%] w-[90%] flex-row items-center gap-3 rounded-full border border-line bg-field px-2"
       style={{
         bottom: bottom + tabBar.gap + tabBar.height + nowPlaying.gap,
         minHeight: nowPlaying.height,
