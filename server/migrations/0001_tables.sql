@@ -144,6 +144,7 @@ CREATE TABLE "courses" (
 	"minutes" integer NOT NULL,
 	"skills" text[] DEFAULT '{}' NOT NULL,
 	"published" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 0 NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"search" "tsvector" GENERATED ALWAYS AS (array_to_tsvector(search_words(array[title, summary, category] || skills) || search_facets('category', array[category]) || search_facets('level', array[level]))) STORED
 );

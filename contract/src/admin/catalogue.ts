@@ -41,6 +41,8 @@ const courseFields = {
   category: text(1, 40),
   level: z.enum(levels),
   skills: tags(10).default([]),
+  /** The one that was opened. Saving over a later one would delete the lessons added since. */
+  revision: z.int().min(0).max(1e9).default(0),
   published: z.boolean().default(false),
 }
 

@@ -17,6 +17,8 @@ export const courses = pgTable(
     minutes: integer().notNull(),
     skills: textList(),
     published: boolean().notNull().default(false),
+    /** Counts its saves in the console. */
+    revision: integer().notNull().default(0),
     createdAt: moment().notNull(),
     search: searchColumn({
       words: sql`array[title, summary, category] || skills`,

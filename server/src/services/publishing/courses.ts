@@ -1,8 +1,8 @@
 import type { CourseInput } from '@wlj/contract/admin/catalogue'
 import type { SearchQuery } from '@wlj/contract/pages'
-import { and, eq, notInArray } from 'drizzle-orm'
+import { and, eq, notInArray, sql } from 'drizzle-orm'
 import type { Context } from '../../core/context'
-import { found, invalidField } from '../../core/errors'
+import { found, invalidField, Refusal } from '../../core/errors'
 import { only, type Database } from '../../db/database'
 import { courses, lessons } from '../../db/schema/learn'
 import { listAll } from './listing'
@@ -18,16 +18,30 @@ export async function findWholeCourse(db: Database, id: string) {
 }
 
 /** Creates a course, or replaces the one with this `id`. */
-export const saveCourse = (ctx: Context, { lessons: outline, ...input }: CourseInput, id?: string) =>
+export const saveCourse = (
+  ctx: Context,
+  { lessons: outline, revision, ...input }: CourseInput,
+  id?: string,
+) =>
   ctx.db.transaction(async (tx) => {
     const fields = { ...input, minutes: outline.reduce((sum, lesson) => sum + lesson.minutes, 0) }
     const [course] = id
-      ? await tx.update(courses).set(fields).where(eq(courses.id, id)).returning()
+      ? await tx
+          .update(courses)
+          .set({ ...fields, revision: sql`${courses.revision} + 1` })
+          .where(eq(courses.id, id))
+          .returning()
       : await tx
           .insert(courses)
           .values({ ...fields, createdAt: ctx.clock.now() })
           .returning()
-    const courseId = found(course, 'course').id
+    const { id: courseId, revision: saved } = found(course, 'course')
+    if (id && saved !== revision + 1) {
+      throw new Refusal(
+        'conflict',
+        'Someone saved this course after you opened it. Open it again in a new tab, and carry your changes over.',
+      )
+    }
 
     await saveLessons({ ...ctx, db: tx }, courseId, outline)
     return findWholeCourse(tx, courseId)

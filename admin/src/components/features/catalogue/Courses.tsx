@@ -35,6 +35,7 @@ const blank: CourseInput = {
   level: 'beginner',
   skills: [],
   published: false,
+  revision: 0,
   lessons: [],
 }
 
