@@ -9,6 +9,7 @@ import { PaywallScreen } from '@/components/features/paywall/PaywallScreen'
 import type { Wish } from '@/components/layout/routes'
 import { subscriptionRequired } from '@/src/services/http'
 import { useMe } from '@/src/services/me'
+import { useReminders } from '@/src/services/reminders'
 import { useNavigationTheme } from '@/src/theme/library-themes'
 import { accountScreens, type AccountParams } from './areas/account'
 import { communityScreens, type CommunityParams } from './areas/community'
@@ -57,6 +58,7 @@ const paywallOverHome = { routes: [{ name: 'Home' }, { name: 'Paywall' }] }
 export function MemberStack({ startOnPaywall }: { startOnPaywall: boolean }) {
   const navigation = useNavigationContainerRef<StackParams>()
   const screens = useMe().role === 'member' ? memberScreens : { ...memberScreens, ...expertScreens }
+  useReminders()
 
   useEffect(
     () =>

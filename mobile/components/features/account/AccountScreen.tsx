@@ -8,6 +8,7 @@ import { t } from '@/src/i18n'
 import { signOut } from '@/src/services/account'
 import { useMe } from '@/src/services/me'
 import { Identity } from './Identity'
+import { ReminderSwitch } from './ReminderSwitch'
 import { SubscriptionPanel } from './SubscriptionPanel'
 
 async function confirmSignOut() {
@@ -22,6 +23,7 @@ export function AccountScreen({ navigation: { navigate } }: ScreenProps<'Account
     <Screen header={<BackHeader title={t('account.title')} />}>
       <Identity />
       <SubscriptionPanel />
+      <ReminderSwitch />
       <RowGroup title={t('account.profileAndPrivacy')}>
         <Row icon="edit-2" title={t('account.editProfile')} onPress={() => navigate('EditProfile')} />
         <Row icon="shield" title={t('safety.blockedPeople')} onPress={() => navigate('Blocked')} />

@@ -26,6 +26,13 @@ export function MoreScreen() {
             hint={t('expert.inboxHint')}
             onPress={() => navigate('Inbox')}
           />
+          <Row
+            icon="radio"
+            tone="staff"
+            title={t('live.mySessions')}
+            hint={t('live.mySessionsHint')}
+            onPress={() => navigate('Hosted')}
+          />
         </RowGroup>
       )}
       <RowGroup title={t('account.together')}>
