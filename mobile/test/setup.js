@@ -17,3 +17,6 @@ jest.mock('expo-secure-store', () => {
 })
 jest.mock('expo-audio', () => ({ createAudioPlayer: jest.fn(), setAudioModeAsync: jest.fn(async () => {}) }))
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }))
+jest.mock('expo-notifications/build/NotificationChannelManager', () => ({
+  setNotificationChannelAsync: async () => null,
+}))

@@ -5,6 +5,7 @@ import { Refusal } from '../../../core/errors'
 import type { Database } from '../../../db/database'
 import { users } from '../../../db/schema/accounts'
 import { chatMessages, liveSessions } from '../../../db/schema/live'
+import { shownName } from '../../accounts/people'
 import { spend } from '../../rate-limits'
 
 /** Takes the next position and saves the message in one statement, so the session's row is locked only briefly. */
@@ -32,7 +33,7 @@ const newestFirst = (db: Database, sessionId: string, after: number, upTo: numbe
     .select({
       id: chatMessages.id,
       userId: chatMessages.userId,
-      name: users.displayName,
+      name: shownName,
       text: chatMessages.text,
       at: chatMessages.createdAt,
     })
