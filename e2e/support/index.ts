@@ -14,6 +14,8 @@ export { signInAs } from './app'
 export type { Person } from './people'
 
 type TestFixtures = {
+  /** The tests of one file share it. */
+  demo: Demo
   people: People
   /** What went wrong in any of the test's pages. The test fails unless it ends empty. */
   faults: string[]
@@ -24,20 +26,29 @@ type TestFixtures = {
 type WorkerFixtures = {
   /** Set with `test.use` at the top of a file, which then gets a demo with these settings. */
   demoSettings: NodeJS.ProcessEnv
-  demo: Demo
+  demoOfFile: (file: string) => Promise<Demo>
 }
 
 export const test = base.extend<TestFixtures, WorkerFixtures>({
   demoSettings: [{}, { scope: 'worker', option: true }],
 
-  demo: [
+  // Which files a worker gets varies, so none may see what another has published.
+  demoOfFile: [
     async ({ demoSettings }, use) => {
-      const demo = await startDemo(demoSettings)
-      await use(demo)
-      await demo.dispose()
+      let current: { file: string; demo: Demo } | undefined
+      await use(async (file) => {
+        if (current?.file !== file) {
+          await current?.demo.dispose()
+          current = { file, demo: await startDemo(demoSettings) }
+        }
+        return current.demo
+      })
+      await current?.demo.dispose()
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker' },
   ],
+
+  demo: [async ({ demoOfFile }, use, { file }) => use(await demoOfFile(file)), { timeout: 120_000 }],
 
   baseURL: ({ demo }, use) => use(demo.url),
 
