@@ -76,7 +76,7 @@ test('the Paywall names what she tapped, and sells the plan that she chose', asy
   expect(await statusOf(her)).toMatchObject({ productId: 'yearly' })
 })
 
-for (const room of ['Learn', 'Jobs', 'Media', 'Questions', 'Community'] as const) {
+for (const room of roomNames) {
   test(`after buying from a preview in ${room}, she lands on what she tapped`, async ({ page, people }) => {
     const her = await people.visitor()
     await signInAs(page, her)

@@ -16,16 +16,17 @@ export function LockNotice({ room }: { room?: Room }) {
 
   const { standing, remedy, icon, tone, title, hint, action } = explanation
   const gives = room && remedy === 'plans' ? t(`gate.gives.${room}`) : undefined
+  const preview = gives && standing === 'never_subscribed'
   return (
     <View
       role="status"
       className={classes('flex-row flex-wrap items-center gap-3 rounded-field p-4', tints[tone])}
     >
-      <View className={classes('grow gap-0.5', gives ? 'basis-32' : 'basis-full')}>
+      <View className={classes('grow gap-0.5', preview ? 'basis-32' : gives ? 'basis-44' : 'basis-full')}>
         <View className="flex-row items-center gap-2">
           <Icon name={icon} size={14} tone={tone} />
           <Text variant="label" tone={tone} className="shrink font-bold">
-            {gives && standing === 'never_subscribed' ? t('gate.preview') : title}
+            {preview ? t('gate.preview') : title}
           </Text>
         </View>
         <Text variant="small">{gives ?? hint}</Text>

@@ -52,6 +52,7 @@ export function Screen({ children, ...frame }: FrameProps) {
   return (
     <Frame {...frame}>
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[padding, { gap: 20, flexGrow: 1 }]}
       >

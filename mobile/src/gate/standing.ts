@@ -29,7 +29,7 @@ export function verdictOf({ status, trusted, asked }: GateState): Verdict {
   return asked && status ? 'locked' : 'unknown'
 }
 
-export const isPaid = ({ state }: Purchase) => state === 'active' || state === 'grace'
+const isPaid = ({ state }: Purchase) => state === 'active' || state === 'grace'
 
 export function standingOf({ status, trusted, asked, unsent }: GateState): Standing {
   if (!trusted) {

@@ -29,7 +29,7 @@ export const account = {
     searchCountries: 'Search countries',
     noCountry: 'No country has that name.',
     headline: 'Headline',
-    headlineExample: 'Bookkeeper, learning data analysis',
+    headlineExample: 'Bookkeeper and tutor',
     skills: 'Skills',
     skillsExample: 'Excel, writing, sales',
     woman: 'I confirm that I am a woman',

@@ -43,7 +43,7 @@ export const common = {
   hoursAgo_other: '{{count}} hours ago',
   daysAgo_one: 'Yesterday',
   daysAgo_other: '{{count}} days ago',
-  minutes: '{{minutes}} min',
-  hours: '{{hours}} h',
-  hoursAndMinutes: '{{hours}} h {{minutes}} min',
+  minutes: '{{minutes}}\u00a0min',
+  hours: '{{hours}}\u00a0h',
+  hoursAndMinutes: '{{hours}}\u00a0h {{minutes}}\u00a0min',
 } as const

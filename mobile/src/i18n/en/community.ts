@@ -41,7 +41,7 @@ export const community = {
   publish: 'Publish',
   photos: {
     label: 'Photos',
-    hint: 'Where a photo was taken is removed before anyone sees it.',
+    hint: 'We remove the location from each photo before anyone sees it.',
     one: 'Photo {{number}}',
     add: 'Add photos',
     denied: 'The app may not see your photos. Allow photo access in Settings, or post without any.',

@@ -2,7 +2,7 @@ export const media = {
   eyebrow: 'Read, listen and watch',
   kinds: { article: 'Article', podcast: 'Podcast', video: 'Video' },
   shelves: { article: 'Articles', podcast: 'Podcasts', video: 'Videos' },
-  search: 'Search media',
+  search: 'Search',
   saved: 'Saved',
   nothingSaved: 'Nothing saved yet',
   nothingSavedHint: 'Tap Save on an article, podcast or video to keep it here.',
