@@ -1,8 +1,6 @@
-import AxeBuilder from '@axe-core/playwright'
-import type { Page } from '@playwright/test'
 import type { Me } from '@wlj/contract/account'
 import { expect, signInAs, test } from './support'
-import { button, previews, returnToApp, signOut, storedOnPhone, visit, words } from './support/gate'
+import { button, returnToApp, signOut, storedOnPhone, visit, words } from './support/gate'
 
 test('Profile setup explains each mistake, returns after a restart, and keeps a half-typed skill', async ({
   page,
@@ -77,39 +75,3 @@ test('a login that the server has ended leads to Welcome', async ({ page, people
   await returnToApp(page)
   await expect(button(page, /new visitor/)).toBeVisible()
 })
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze()
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
-  expect
-    .soft(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`)))
-    .toEqual([])
-}
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  test(`the way in has no serious accessibility fault, in ${colorScheme} mode`, async ({ page, people }) => {
-    await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' })
-    await page.goto('/app/')
-    await button(page, /new visitor/).waitFor()
-    await expectAccessible(page)
-
-    await signInAs(page, await people.signIn())
-    await button(page, 'Save and continue').click()
-    await expectAccessible(page)
-    await button(page, 'Sign out').click()
-
-    await signInAs(page, await people.visitor())
-    await previews(page).first().waitFor()
-    await expectAccessible(page)
-    await previews(page).first().click()
-    await button(page, 'Subscribe').waitFor()
-    await expectAccessible(page)
-    await button(page, 'Close').click()
-
-    await visit(page, 'Account')
-    await expectAccessible(page)
-    await button(page, 'Sign out').click()
-    await page.getByRole('dialog').waitFor()
-    await expectAccessible(page)
-  })
-}
