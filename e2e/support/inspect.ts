@@ -26,6 +26,8 @@ function overflowing() {
 /** Checks what is on screen at 320 points. With SCREENSHOTS set to a folder, also saves pictures there. */
 export async function inspect(page: Page, screen: string) {
   await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0)
+  // A sheet gets its role only when its entrance ends.
+  await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0)
   const folder = process.env.SCREENSHOTS
   const scheme = await page.evaluate(() =>
     matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',
