@@ -15,6 +15,8 @@ export const GateOverview = z.object({
   asOf: Instant,
   /** Members only: no staff, and nobody who is being deleted. */
   standings: z.array(Standing.extend({ count: z.number() })),
+  /** When `standings` was counted. A large membership is counted in the background. */
+  countedAt: Instant,
   dailyCheck: TaskRun,
   refundCheck: TaskRun,
   /** Purchases whose check has been due for more than an hour. */

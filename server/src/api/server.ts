@@ -2,18 +2,14 @@ import swagger from '@fastify/swagger'
 import { ErrorBody } from '@wlj/contract/errors'
 import { SECOND } from '@wlj/contract/time'
 import Fastify, { errorCodes, LogController, type FastifyBaseLogger } from 'fastify'
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-  type ZodTypeProvider,
-} from 'fastify-type-provider-zod'
+import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod'
 import { z } from 'zod'
 import type { Context } from '../core/context'
 import { enforceAccess } from './access'
 import { answerError, nothingHere } from './errors'
 import { cacheCataloguePages } from './page-cache'
 import type { Api, Routes } from './routes'
+import { serializerCompiler } from './serializer'
 import { acceptSockets } from './sockets'
 
 const bodyLimit = 64 * 1024

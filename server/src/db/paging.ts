@@ -3,7 +3,6 @@ import { pageSize, type Page } from '@wlj/contract/pages'
 import { and, asc, desc, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 import { invalidField } from '../core/errors'
-import type { Database } from './database'
 
 export interface Paging<Row> {
   /** A time column and the id that breaks its ties. Index the pair, and any page costs what the first does. */
@@ -31,12 +30,10 @@ export function toPage<Row extends { id: string }>(rows: Row[], timeOf: (row: Ro
   return { items, nextCursor: last ? writeCursor(timeOf(last), last.id) : null }
 }
 
-interface Query<Row> extends PromiseLike<Row[]> {
-  prepare(name: string): { execute(values: Record<string, unknown>): Promise<Row[]> }
-}
-
 export interface Select<Row> {
-  where(condition: SQL | undefined): { orderBy(...columns: SQL[]): { limit(count: number): Query<Row> } }
+  where(condition: SQL | undefined): {
+    orderBy(...columns: SQL[]): { limit(count: number): PromiseLike<Row[]> }
+  }
 }
 
 /** The rows past a position, which is the cursor's unless one is given, and their order. */
@@ -51,36 +48,15 @@ export function pageBounds(
   }
 }
 
-const pageQuery = <Row>(query: Select<Row>, where: SQL | undefined, bounds: ReturnType<typeof pageBounds>) =>
-  query
-    .where(and(where, bounds.pastCursor))
-    .orderBy(...bounds.order)
-    .limit(pageSize + 1)
-
 /** One page of `query`, a select with no where, order or limit of its own. */
 export async function paginate<Row extends { id: string }>(
   query: Select<Row>,
   paging: Paging<NoInfer<Row>>,
 ): Promise<Page<Row>> {
-  return toPage(await pageQuery(query, paging.where, pageBounds(paging)), paging.timeOf)
-}
-
-/** `paginate` for a busy list whose SQL never changes, so that it is built and planned only once. */
-export function preparePages<Row extends { id: string }>(
-  name: string,
-  select: (db: Database) => Select<Row>,
-  paging: Omit<Paging<NoInfer<Row>>, 'cursor'>,
-) {
-  const bounds = pageBounds(paging, { time: sql.placeholder('time'), id: sql.placeholder('id') })
-  const beforeAll = {
-    time: paging.direction === 'asc' ? '-infinity' : 'infinity',
-    id: '00000000-0000-0000-0000-000000000000',
-  }
-  const statements = new WeakMap<Database, ReturnType<Query<Row>['prepare']>>()
-
-  return async (db: Database, cursor: string | undefined) => {
-    const statement = statements.get(db) ?? pageQuery(select(db), paging.where, bounds).prepare(name)
-    statements.set(db, statement)
-    return toPage(await statement.execute(cursor ? readCursor(cursor) : beforeAll), paging.timeOf)
-  }
+  const { pastCursor, order } = pageBounds(paging)
+  const rows = await query
+    .where(and(paging.where, pastCursor))
+    .orderBy(...order)
+    .limit(pageSize + 1)
+  return toPage(rows, paging.timeOf)
 }

@@ -1,9 +1,9 @@
 import { pageSize } from '@wlj/contract/pages'
-import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
-import { customType, index, type ExtraConfigColumn } from 'drizzle-orm/pg-core'
+import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { customType, index } from 'drizzle-orm/pg-core'
 import { pageBounds, paginate, type Paging, type Select } from './paging'
 
-// The search_* functions are in the first migration.
+// The search_* functions are in the migrations.
 
 const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' })
 
@@ -16,26 +16,40 @@ export function searchColumn({ words, facets = {} }: { words: SQL; facets?: Reco
   return tsvector().generatedAlwaysAs(sql`array_to_tsvector(${sql.join(terms, sql` || `)})`)
 }
 
-/** Every search reads the whole list of pending entries, so it is kept short. */
-export const searchIndex = (column: ExtraConfigColumn) =>
-  index().using('gin', column).with({ gin_pending_list_limit: 256 })
+/**
+ * Holds every start of every word, since GIN looks up a whole term far faster than a prefix.
+ * Every search reads the whole list of pending entries, so that is kept short.
+ */
+export const searchIndex = (name: string) =>
+  index(name)
+    .using('gin', sql`search_prefixes(search)`)
+    .with({ gin_pending_list_limit: 256 })
 
 /** A list stands for any of its values. */
 export type Facets = Record<string, string | string[] | boolean | undefined>
 
-/**
- * Rows that have a word starting with each word of `q`, and every facet that is given.
- * Each query is a subselect, which hides it from the planner, so that it always trusts the index.
- */
-export function matches(column: SQLWrapper, q: string | undefined, facets: Facets = {}) {
-  const has = (name: string, value: string | boolean) =>
-    sql`${column} @@ (select array_to_tsvector(array[search_facet(${name}, ${String(value)})])::text::tsquery)`
-  return and(
-    q ? sql`${column} @@ (select search_query(${q}))` : undefined,
-    ...Object.entries(facets).map(([name, choice = []]) =>
-      or(...[choice].flat().flatMap((value) => (value === '' ? [] : has(name, value)))),
-    ),
-  )
+/** One condition, written for testing a row that is at hand and for looking rows up in the index. */
+export type Matching = Record<'onRow' | 'byIndex', SQL | undefined>
+
+/** Rows that have a word starting with each word of `q`, and every facet that is given. */
+export function matches(column: SQLWrapper, q: string | undefined, facets: Facets = {}): Matching {
+  const chosen = Object.entries(facets).flatMap(([name, choice = []]) => {
+    const anyOf = [choice]
+      .flat()
+      .filter((value) => value !== '')
+      .map((value) => sql`array_to_tsvector(array[search_facet(${name}, ${String(value)})])::text::tsquery`)
+    return anyOf.length > 0 ? sql`(${sql.join(anyOf, sql` || `)})` : []
+  })
+
+  // A subselect hides the query from the planner, so that it always trusts the index.
+  function having(terms: SQLWrapper, words: SQL) {
+    const allOf = q ? [words, ...chosen] : chosen
+    return allOf.length > 0 ? sql`${terms} @@ (select ${sql.join(allOf, sql` && `)})` : undefined
+  }
+  return {
+    onRow: having(column, sql`search_query(${q})`),
+    byIndex: having(sql`search_prefixes(${column})`, sql`search_exact_query(${q})`),
+  }
 }
 
 /** If this many rows hold no full page, at most one in a hundred matches. */
@@ -49,25 +63,26 @@ const nearbyRows = 2000
  */
 export function paginateMatches<Row extends { id: string }>(
   query: Select<Row>,
-  { matching, ...paging }: Paging<NoInfer<Row>> & { matching: SQL | undefined },
+  { matching, ...paging }: Paging<NoInfer<Row>> & { matching: Matching },
 ) {
-  if (!matching) return paginate(query, paging)
-  const [time, id] = paging.by
+  if (!matching.onRow) return paginate(query, paging)
+  const [, id] = paging.by
   const { table } = id
   const { pastCursor, order } = pageBounds(paging)
   const ahead = and(paging.where, pastCursor) ?? sql`true`
   const sorted = sql`order by ${sql.join(order, sql`, `)}`
   const wanted = sql.raw(String(pageSize + 1))
-  const nearby = sql.raw(String(nearbyRows))
-  const listGoesOn = sql`exists (select from ${table} where ${ahead} ${sorted} offset ${nearby})`
+  // Hidden from the planner, which would rather sort a short list than walk so much of it.
+  const nearby = sql.raw(`(select ${nearbyRows})`)
+  const listGoesOn = sql`exists (select from ${table} where ${ahead} ${sorted} offset ${nearby} limit 1)`
 
   const onPage = sql`${id} = any(array(
     with near as materialized (
       select ${id} from (select * from ${table} where ${ahead} ${sorted} limit ${nearby}) ${table}
-      where ${matching} ${sorted} limit ${wanted})
+      where ${matching.onRow} ${sorted} limit ${wanted})
     select * from near
     union all (
-      select ${id} from (select ${id}, ${time} from ${table} where ${ahead} and ${matching} offset 0) ${table}
-      where (select count(*) from near) < ${wanted} and ${listGoesOn} ${sorted} limit ${wanted})))`
+      select ${id} from (select * from ${table} where ${matching.byIndex} offset 0) ${table}
+      where ${ahead} and (select count(*) from near) < ${wanted} and ${listGoesOn} ${sorted} limit ${wanted})))`
   return paginate(query, { ...paging, where: onPage, cursor: undefined })
 }

@@ -26,7 +26,7 @@ export async function admit(
   evenIfClosed = false,
 ): Promise<Admission> {
   const viewer = await ctx.readViewer(loginHash)
-  if (!viewer || viewer.loginExpiresAt <= ctx.clock.now()) throw notSignedIn()
+  if (!viewer || viewer.loginExpiresAt.getTime() <= ctx.clock.now().getTime()) throw notSignedIn()
   keepLoginAlive(ctx, viewer)
 
   if (viewer.deletionRequestedAt && !evenIfClosed)

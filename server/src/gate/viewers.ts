@@ -1,7 +1,8 @@
 import type { Role } from '@wlj/contract/account'
-import DataLoader from 'dataloader'
 import { eq, sql } from 'drizzle-orm'
-import type { Database } from '../db/database'
+import { batched, batchKeys } from '../db/batching'
+import { only, type Database } from '../db/database'
+import { jsonRows } from '../db/json-rows'
 import { logins, users } from '../db/schema/accounts'
 import { installation } from '../db/schema/operations'
 import { subscriptions } from '../db/schema/subscriptions'
@@ -23,13 +24,13 @@ export interface Viewer {
 
 export type ViewerReader = (loginHash: string) => Promise<Viewer | undefined>
 
-/**
- * Requests that arrive in one turn of the event loop share one query. Nothing is cached,
- * and the query starts after the last of them arrived, so each sees the database afresh.
- */
+const loginsPerQuery = 200
+
+/** Requests that arrive together share one query, which starts after the last of them arrived. */
 export function createViewerReader(db: Database): ViewerReader {
-  const query = db
-    .select({
+  const { id, storeState, expiresAt, autoRenews, replaced } = subscriptions
+  const fields = {
+    person: {
       loginHash: logins.tokenHash,
       loginExpiresAt: logins.expiresAt,
       userId: users.id,
@@ -37,31 +38,28 @@ export function createViewerReader(db: Database): ViewerReader {
       storeAccountId: users.storeAccountId,
       suspendedAt: users.suspendedAt,
       deletionRequestedAt: users.deletionRequestedAt,
-      catalogueVersion: sql`(select ${installation.catalogueVersion} from ${installation})`.mapWith(Number),
-      subscription: {
-        id: subscriptions.id,
-        storeState: subscriptions.storeState,
-        expiresAt: subscriptions.expiresAt,
-        autoRenews: subscriptions.autoRenews,
-        replaced: subscriptions.replaced,
-      },
-    })
-    .from(logins)
-    .innerJoin(users, eq(users.id, logins.userId))
-    .leftJoin(subscriptions, eq(subscriptions.userId, users.id))
-    .where(sql`${logins.tokenHash} = any(${sql.placeholder('hashes')})`)
+    },
+    subscription: { id, storeState, expiresAt, autoRenews, replaced },
+  }
+  const asking = sql`${logins}
+    join ${users} on ${eq(users.id, logins.userId)}
+    left join ${subscriptions} on ${eq(subscriptions.userId, users.id)}
+    where ${logins.tokenHash} = any(${batchKeys('hashes', 'text')})`
+  const query = db
+    .select({ rows: jsonRows(fields, asking), catalogueVersion: installation.catalogueVersion })
+    .from(installation)
     .prepare('viewers')
 
-  async function readAll(hashes: readonly string[]) {
+  return batched(loginsPerQuery, async (hashes: readonly string[]) => {
+    const { rows, catalogueVersion } = only(await query.execute({ hashes }))
     const viewers = new Map<string, Viewer>()
-    for (const { subscription, ...person } of await query.execute({ hashes })) {
-      const viewer = viewers.get(person.loginHash) ?? { ...person, subscriptions: [] }
-      if (subscription) viewer.subscriptions.push(subscription)
+    for (const { person, subscription } of rows) {
+      const viewer: Viewer =
+        viewers.get(person.loginHash) ?? Object.assign(person, { subscriptions: [], catalogueVersion })
+      // Null for a woman who has none.
+      if (subscription.id) viewer.subscriptions.push(subscription)
       viewers.set(person.loginHash, viewer)
     }
     return hashes.map((hash) => viewers.get(hash))
-  }
-
-  const loader = new DataLoader(readAll, { cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate })
-  return (loginHash) => loader.load(loginHash)
+  })
 }

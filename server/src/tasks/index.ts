@@ -3,6 +3,7 @@ import { checkDueTokens } from '../gate/due-checks'
 import { forgetRoutineChecks } from '../gate/history'
 import { markRefunds } from '../gate/refunds'
 import { forgetExpiredLogins } from '../services/accounts/logins'
+import { takeCensus } from '../services/console/census'
 import { eraseDueAccounts } from '../services/deletion/erasure'
 import { stopDueRenewals } from '../services/deletion/renewals'
 import { sweepFiles } from '../services/files/sweep'
@@ -22,6 +23,7 @@ export const tasks: Task[] = [
   { name: 'unused-files', cron: '*/10 * * * *', run: sweepFiles },
   { name: 'live-sessions', cron: '* * * * *', run: windUpSessions },
   { name: 'expired-jobs', cron: '1 * * * *', run: unlistExpiredJobs },
+  { name: 'census', cron: '*/5 * * * *', run: async (ctx) => void (await takeCensus(ctx)) },
   {
     name: 'housekeeping',
     cron: '17 * * * *',

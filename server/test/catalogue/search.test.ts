@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest'
+import { beforeAll, describe, expect, test } from 'vitest'
 import { courses } from '../../src/db/schema/learn'
 import { useApp } from '../support/app'
 import { addCourse, courseFields, titlesAt } from './rows'
@@ -27,27 +27,48 @@ const search = (q) => titlesAt(visitor, `/courses?q=${encodeURIComponent(q)}`)
 beforeAll(async () => {
   visitor = await app.signIn()
   for (const title of Object.keys(searches)) await addCourse(app, { title })
+  await addCourse(app, { title: 'Weaving', category: 'Home crafts', level: 'advanced' })
 })
 
-test.each(Object.entries(searches).flatMap(([title, typed]) => typed.map((q) => [q, title])))(
-  '"%s" finds "%s"',
-  async (q, title) => expect(await search(q)).toEqual([title]),
-)
+// A search tests the newest rows one by one, and looks older ones up in the index. Both must agree.
+describe.each([0, 2100])('behind %d newer courses', (newer) => {
+  beforeAll(async () => {
+    const filler = { ...courseFields, createdAt: app.clock.in(1) }
+    if (newer) await app.db().insert(courses).values(Array(newer).fill(filler))
+  })
 
-test.each([
-  "'",
-  '&|!',
-  '😀',
-  '\\',
-  ':*',
-  '%',
-  "') or 1=1 --",
-  '\u0001',
-  '=level=beginner',
-  'afe',
-  'cafe strasse',
-  '入析',
-])('"%s" answers normally, with nothing', async (q) => expect(await search(q)).toEqual([]))
+  test.each(Object.entries(searches).flatMap(([title, typed]) => typed.map((q) => [q, title])))(
+    '"%s" finds "%s"',
+    async (q, title) => expect(await search(q)).toEqual([title]),
+  )
+
+  test.each([
+    "'",
+    '&|!',
+    '😀',
+    '\\',
+    ':*',
+    '%',
+    "') or 1=1 --",
+    '\u0001',
+    '=level=beginner',
+    'afe',
+    'cafe strasse',
+    '入析',
+  ])('"%s" answers normally, with nothing', async (q) => expect(await search(q)).toEqual([]))
+
+  test('a filter matches its whole value, in any case, together with the words', async () => {
+    const find = (query) => titlesAt(visitor, `/courses?${query}`)
+    expect(await find('category=HOME+crafts')).toEqual(['Weaving'])
+    expect(await find('category=Home+crafts&level=advanced&q=wea')).toEqual(['Weaving'])
+    for (const query of [
+      'category=Home',
+      'category=Home+crafts&level=beginner',
+      'category=Home+crafts&q=cafe',
+    ])
+      expect(await find(query), query).toEqual([])
+  })
+})
 
 test.each(['%00', 'a'.repeat(101)])('a search that cannot be run is refused by name', async (q) => {
   expect(await visitor.get(`/courses?q=${q}`)).toMatchObject({ status: 400, body: { field: 'q' } })

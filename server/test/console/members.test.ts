@@ -1,5 +1,6 @@
-import { DAY, HOUR } from '@wlj/contract/time'
+import { DAY, HOUR, MINUTE } from '@wlj/contract/time'
 import { beforeEach, describe, expect, test } from 'vitest'
+import { users } from '../../src/db/schema/accounts'
 import { googleError } from '../support/mock-play'
 import { useAppWithPlay } from '../support/with-play'
 
@@ -17,6 +18,14 @@ const name = (her, displayName) =>
 const takeStoreDown = (status = 503) =>
   (play.intercept = ({ kind }) => (kind === 'token' ? undefined : googleError(status)))
 
+function addVisitors(count) {
+  const visitor = (_, n) => ({ displayName: 'Other', supportCode: `X${n}`, createdAt: clock.in(1) })
+  return app
+    .db()
+    .insert(users)
+    .values(Array.from({ length: count }, visitor))
+}
+
 async function find(q, more = '') {
   const { status, body } = await admin.get(`/admin/members?q=${encodeURIComponent(q)}${more}`)
   expect(status, q).toBe(200)
@@ -24,22 +33,27 @@ async function find(q, more = '') {
 }
 
 describe('search', () => {
-  test('finds her, and only her, by each thing that she might quote', async () => {
-    const her = await app.signIn('zoe-adeyemi')
-    await name(her, 'Zoë Adéyẹmí')
-    await her.verify(play.sell('ACTIVE', clock.in(DAY), { orderId: 'GPA.3312-0001-0002-00003..4' }))
-    await name(
-      (await buyer('ACTIVE', clock.in(DAY), { orderId: 'GPA.3312-0001-0002-00009' })).her,
-      'Amara Obi',
-    )
-    const code = (await her.get('/me')).body.supportCode
+  test.each([0, 2100])(
+    'finds only her by each thing that she might quote, behind %d newer',
+    async (newer) => {
+      const her = await app.signIn('zoe-adeyemi')
+      await name(her, 'Zoë Adéyẹmí')
+      await her.verify(play.sell('ACTIVE', clock.in(DAY), { orderId: 'GPA.3312-0001-0002-00003..4' }))
+      await name(
+        (await buyer('ACTIVE', clock.in(DAY), { orderId: 'GPA.3312-0001-0002-00009' })).her,
+        'Amara Obi',
+      )
+      const code = (await her.get('/me')).body.supportCode
 
-    const names = ['Zoë', 'adeyemi zo']
-    const emails = ['ZOE-adeyemi@demo.example', 'zoe-adeyemi@de']
-    const codes = [code, ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase()]
-    const orders = ['GPA.3312-0001-0002-00003', 'gpa.3312-0001-0002-00003..0']
-    for (const q of [...names, ...emails, ...codes, ...orders]) expect(await find(q), q).toEqual([her.id])
-  })
+      if (newer) await addVisitors(newer)
+
+      const names = ['Zoë', 'adeyemi zo']
+      const emails = ['ZOE-adeyemi@demo.example', 'zoe-adeyemi@de']
+      const codes = [code, ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase()]
+      const orders = ['GPA.3312-0001-0002-00003', 'gpa.3312-0001-0002-00003..0']
+      for (const q of [...names, ...emails, ...codes, ...orders]) expect(await find(q), q).toEqual([her.id])
+    },
+  )
 
   test('takes wildcards and operators as text', async () => {
     for (const q of ['%', '_', '\\', "'", '&|!', '😀', '..']) expect(await find(q), q).toEqual([])
@@ -87,6 +101,26 @@ test('her page, the list and the chart all give the verdict that the gate gives 
       tally,
     )
   }
+})
+
+test('a large membership is counted in the background, or on request once that has stopped', async () => {
+  async function counted() {
+    const { standings, countedAt } = (await admin.get('/admin/gate')).body
+    return [standings[0].count, new Date(countedAt)]
+  }
+  await addVisitors(2100)
+  const first = clock.now()
+  expect(await counted()).toEqual([2100, first])
+
+  await app.signIn()
+  clock.advance(5 * MINUTE)
+  expect(await counted()).toEqual([2100, first])
+  await app.runTask('census')
+  expect(await counted()).toEqual([2101, clock.now()])
+
+  await app.signIn()
+  clock.advance(15 * MINUTE)
+  expect(await counted()).toEqual([2102, clock.now()])
 })
 
 describe('Recheck now', () => {

@@ -29,7 +29,7 @@ export const users = pgTable(
     // With this operator class, the index also finds an address by how it starts.
     index('users_by_email').on(sql`lower(${user.email}) text_pattern_ops`),
     index().on(user.createdAt, user.id),
-    searchIndex(user.search),
+    searchIndex('users_by_prefix'),
     index()
       .on(user.role, user.createdAt, user.id)
       .where(sql`${user.role} <> 'member'`),

@@ -47,7 +47,7 @@ export const jobs = pgTable(
     index()
       .on(job.deadline)
       .where(sql`listed_at is not null`),
-    searchIndex(job.search),
+    searchIndex('jobs_by_prefix'),
     index().on(job.createdAt, job.id),
   ],
 )

@@ -32,7 +32,7 @@ export const courses = pgTable(
     index()
       .on(course.category)
       .where(sql`${course.published}`),
-    searchIndex(course.search),
+    searchIndex('courses_by_prefix'),
     index('all_courses_by_age').on(course.createdAt, course.id),
   ],
 )

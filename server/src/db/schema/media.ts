@@ -23,7 +23,7 @@ export const mediaItems = pgTable(
   (item) => [
     index().on(item.publishedAt, item.id),
     index().on(item.mediaKey, item.minutes),
-    searchIndex(item.search),
+    searchIndex('media_items_by_prefix'),
     index().on(item.createdAt, item.id),
   ],
 )

@@ -1,4 +1,5 @@
-import { bigint, boolean, integer, pgTable, text } from 'drizzle-orm/pg-core'
+import type { Standing } from '@wlj/contract/admin/members'
+import { bigint, boolean, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core'
 import { moment } from '../columns'
 
 export type Mode = 'demo' | 'real'
@@ -22,6 +23,13 @@ export const taskRuns = pgTable('task_runs', {
   succeededAt: moment(),
   /** Why the last run failed, if it did. */
   failure: text(),
+})
+
+/** The latest count of members by verdict, in one row. */
+export const census = pgTable('census', {
+  only: boolean().primaryKey().default(true),
+  countedAt: moment().notNull(),
+  standings: jsonb().$type<(Standing & { count: number })[]>().notNull(),
 })
 
 export const rateWindows = pgTable('rate_windows', {

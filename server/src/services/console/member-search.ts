@@ -4,22 +4,27 @@ import type { Context } from '../../core/context'
 import type { Database } from '../../db/database'
 import { users } from '../../db/schema/accounts'
 import { firstOrder, subscriptions } from '../../db/schema/subscriptions'
-import { matches, paginateMatches } from '../../db/search'
+import { matches, paginateMatches, type Matching } from '../../db/search'
 import { decide } from '../../gate/verdict'
 
+const lastCharacter = '\u{10ffff}'
+
 /** One condition for each thing that she might quote. Each has an index of its own. */
-function quoting(db: Database, q: string) {
-  const emailStart = `${q.toLowerCase().replace(/[\\%_]/g, '\\$&')}%`
+function quoting(db: Database, q: string | undefined): Matching {
+  const byName = matches(users.search, q)
+  if (!q) return byName
+  // A range that the planner cannot read, so that it trusts the index however many addresses start alike.
+  const [email, start] = [sql`lower(${users.email})`, sql`(select ${q.toLowerCase()}::text)`]
   const buyers = db
     .select({ id: subscriptions.userId })
     .from(subscriptions)
     .where(eq(firstOrder(subscriptions.orderId), firstOrder(sql`${q}::text`)))
-  return or(
-    matches(users.search, q),
-    sql`lower(${users.email}) like ${emailStart}`,
+  const byOthers = or(
+    sql`(${email} ~>=~ ${start} and ${email} ~<~ (${start} || ${lastCharacter}))`,
     eq(users.supportCode, q.replace(/[\s-]/g, '').toUpperCase()),
     sql`${users.id} = any(array(${buyers}))`,
   )
+  return { onRow: or(byName.onRow, byOthers), byIndex: or(byName.byIndex, byOthers) }
 }
 
 const inGroup = (group: MemberQuery['group']) =>
@@ -28,7 +33,7 @@ const inGroup = (group: MemberQuery['group']) =>
 export async function listMembers({ db, clock }: Context, { q, group, cursor }: MemberQuery) {
   const { items, nextCursor } = await paginateMatches(db.select().from(users), {
     where: inGroup(group),
-    matching: q ? quoting(db, q) : undefined,
+    matching: quoting(db, q),
     by: [users.createdAt, users.id],
     direction: 'desc',
     timeOf: (user) => user.createdAt,

@@ -9,14 +9,15 @@ import { taskRuns } from '../../db/schema/operations'
 import { subscriptionChecks as checks, subscriptions, unverifiedTokens } from '../../db/schema/subscriptions'
 import { tokenTail } from '../../gate/history'
 import { firstInLine } from '../../gate/schedule'
-import { countStandings } from './standings'
+import { latestCensus } from './census'
 
-export async function gateOverview({ db, clock }: Context) {
+export async function gateOverview(ctx: Context) {
+  const { db, clock } = ctx
   const now = clock.now()
   const late = and(gt(subscriptions.checkDueAt, firstInLine), lt(subscriptions.checkDueAt, after(now, -HOUR)))
-  const [standings, runs, lateChecks, waitingTokens, unacknowledged, storeErrors, lastAnswer] =
+  const [census, runs, lateChecks, waitingTokens, unacknowledged, storeErrors, lastAnswer] =
     await Promise.all([
-      countStandings(db, now),
+      latestCensus(ctx),
       db.select().from(taskRuns),
       db.$count(subscriptions, late),
       db.$count(unverifiedTokens),
@@ -31,7 +32,7 @@ export async function gateOverview({ db, clock }: Context) {
 
   return {
     asOf: now,
-    standings,
+    ...census,
     dailyCheck: lastRun('store-checks'),
     refundCheck: lastRun('refunds'),
     lateChecks,

@@ -17,20 +17,16 @@ export async function countStandings(db: Database, now: Date) {
   const leeways = sql`case when ${rows.expiresAt} > ${edges[1]} then 1 when ${rows.expiresAt} > ${edges[0]} then 0 else -1 end`
   const terms = sql`concat_ws(' ', ${rows.storeState}, ${rows.autoRenews}, ${rows.replaced}, ${leeways})`
 
-  const purchases = db
-    .select({
-      userId: rows.userId,
-      terms: sql<string | null>`string_agg(distinct ${terms} collate "C", ',')`.as('terms'),
-    })
+  // Looked up for each woman: a join turns quadratic when the planner has no statistics, as after a restore.
+  const herTerms = db
+    .select({ terms: sql`string_agg(distinct ${terms} collate "C", ',')` })
     .from(rows)
-    .groupBy(rows.userId)
-    .as('purchases')
+    .where(eq(rows.userId, users.id))
   const groups = await db
-    .select({ terms: purchases.terms, members: count() })
+    .select({ terms: sql<string | null>`${herTerms}`, members: count() })
     .from(users)
-    .leftJoin(purchases, eq(purchases.userId, users.id))
     .where(and(eq(users.role, 'member'), isNull(users.deletionRequestedAt)))
-    .groupBy(purchases.terms)
+    .groupBy(sql`1`)
 
   const standings = new Map<string, Standing & { count: number }>()
   for (const group of groups) {

@@ -2,8 +2,9 @@ import type { CourseQuery } from '@wlj/contract/learn'
 import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 import type { Context } from '../../core/context'
 import { found } from '../../core/errors'
+import { preparePages } from '../../db/busy-pages'
 import type { Database } from '../../db/database'
-import { preparePages, type Paging } from '../../db/paging'
+import type { Paging } from '../../db/paging'
 import { courses, lessons } from '../../db/schema/learn'
 import { matches, paginateMatches } from '../../db/search'
 
@@ -12,18 +13,19 @@ export const courseCard = { id, title, summary, category, level, minutes, skills
 
 export const isPublished = sql`${courses.published}`
 
-const selectCards = (db: Database) => db.select({ ...courseCard, createdAt: courses.createdAt }).from(courses)
+const datedCard = { ...courseCard, createdAt: courses.createdAt }
+const selectCards = (db: Database) => db.select(datedCard).from(courses)
 const newestFirst = {
   where: isPublished,
   by: [courses.createdAt, courses.id],
   direction: 'desc',
   timeOf: (course) => course.createdAt,
 } satisfies Paging<{ createdAt: Date }>
-const allCourses = preparePages('courses', selectCards, newestFirst)
+const allCourses = preparePages('courses', datedCard, newestFirst)
 
 export function listCourses({ db }: Context, { cursor, q, ...facets }: CourseQuery) {
   const matching = matches(courses.search, q, facets)
-  return matching
+  return matching.onRow
     ? paginateMatches(selectCards(db), { ...newestFirst, matching, cursor })
     : allCourses(db, cursor)
 }

@@ -38,7 +38,7 @@ export const listSavedItems = ({ db }: Context, userId: string, { cursor, q, ...
       .from(savedItems)
       .innerJoin(mediaItems, eq(id, savedItems.mediaItemId)),
     {
-      where: and(eq(savedItems.userId, userId), isPublished, matches(mediaItems.search, q, facets)),
+      where: and(eq(savedItems.userId, userId), isPublished, matches(mediaItems.search, q, facets).onRow),
       by: [savedItems.createdAt, savedItems.mediaItemId],
       direction: 'desc',
       timeOf: (item) => item.savedAt,

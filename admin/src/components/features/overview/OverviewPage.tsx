@@ -41,7 +41,7 @@ export function OverviewPage() {
           <>
             <Figures overview={overview} />
             <div className="grid gap-5 xl:grid-cols-[minmax(0,1fr)_23rem]">
-              <StandingsChart standings={overview.standings} />
+              <StandingsChart standings={overview.standings} countedAt={overview.countedAt} />
               <Health overview={overview} />
             </div>
             <TableCard

@@ -4,7 +4,7 @@ import { Card } from '@/components/ui/Card'
 import { nameStanding } from '@/components/ui/Standing'
 import { tones } from '@/components/ui/tones'
 import { classes } from '@/lib/classes'
-import { formatNumber } from '@/lib/format'
+import { formatNumber, fromNow } from '@/lib/format'
 
 /** Every bar is drawn, at zero too, so that the chart keeps its shape from day to day. */
 const bars: Standing[] = [
@@ -19,13 +19,17 @@ const bars: Standing[] = [
   { access: false, state: null, reason: 'never_subscribed' },
 ]
 
-export function StandingsChart({ standings }: Pick<GateOverview, 'standings'>) {
+export function StandingsChart({ standings, countedAt }: Pick<GateOverview, 'standings' | 'countedAt'>) {
   const countOf = (bar: Standing) =>
     standings.find(({ state, reason }) => state === bar.state && reason === bar.reason)?.count ?? 0
   const longest = Math.max(1, ...standings.map(({ count }) => count))
 
   return (
-    <Card title="Members by state" className="space-y-5">
+    <Card
+      title="Members by state"
+      aside={<span className="text-muted">Counted {fromNow(countedAt)}</span>}
+      className="space-y-5"
+    >
       {[true, false].map((access) => (
         <div key={`${access}`}>
           <h3 className="caps mb-3">{access ? 'Open' : 'Locked'}</h3>
