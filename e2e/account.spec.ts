@@ -75,3 +75,20 @@ test('a login that the server has ended leads to Welcome', async ({ page, people
   await returnToApp(page)
   await expect(button(page, /new visitor/)).toBeVisible()
 })
+
+test('the whole screen follows the system to dark and back, while she uses it', async ({ page, people }) => {
+  await signInAs(page, await people.member())
+  const chipLabel = button(page, 'Coding').getByText('Coding')
+  await chipLabel.waitFor()
+  const title = page.getByRole('heading', { name: 'Learn', exact: true })
+  // Keeps the screen drawing, as a podcast's clock would.
+  await button(page, 'Business').evaluate((chip: HTMLElement) => setInterval(() => chip.click()))
+
+  for (let turn = 0; turn < 8; turn++) {
+    const [colorScheme, ink] =
+      turn % 2 ? (['light', 'rgb(24, 24, 27)'] as const) : (['dark', 'rgb(250, 250, 250)'] as const)
+    await page.emulateMedia({ colorScheme })
+    await expect(title).toHaveCSS('color', ink)
+    await expect(chipLabel).toHaveCSS('color', ink)
+  }
+})

@@ -104,6 +104,7 @@ test('check 11: a post sent in airplane mode waits as "Not sent", and Retry publ
 
   await button(draftCard(page), 'Retry').click()
   await expectPictures(cardOf(page, text), [1600, 1600])
+  await expect(cardOf(page, text).locator('img').first()).toHaveAttribute('alt', /Photo 1/)
   await expect(draftCard(page)).toHaveCount(0)
 })
 

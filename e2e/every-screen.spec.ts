@@ -3,9 +3,19 @@ import type { CourseOutline } from '@wlj/contract/learn'
 import type { AdminLiveSession } from '@wlj/contract/live'
 import { MINUTE } from '@wlj/contract/time'
 import { signInAs, test } from './support'
-import { atTheStore, button, firstItemIn, previews, roomNames, statusOf, visit } from './support/gate'
+import {
+  atTheStore,
+  button,
+  firstItemIn,
+  previews,
+  returnToApp,
+  roomNames,
+  statusOf,
+  visit,
+  words,
+} from './support/gate'
 import { inspect } from './support/inspect'
-import { cardOf, field, tap, unique } from './support/together'
+import { cardOf, choosePhotos, draftCard, field, tap, unique } from './support/together'
 
 test.describe.configure({ mode: 'parallel', timeout: 180_000 })
 test.use({ contextOptions: { reducedMotion: 'reduce' } })
@@ -28,7 +38,8 @@ for (const colorScheme of ['light', 'dark'] as const) {
       await inspect(page, 'welcome')
       await signInAs(page, await people.signIn())
       await walk(page, ['profile-setup', 'Save and continue'])
-      await tap(page, 'Sign out')
+      await walk(page, ['country', 'Country'])
+      await tap(page, 'Close', 'Sign out')
 
       await signInAs(page, await people.visitor())
       for (const room of roomNames) {
@@ -54,14 +65,15 @@ for (const colorScheme of ['light', 'dark'] as const) {
         ['learn'],
         ['my-courses', 'My courses'],
         ['course', course],
-        ['lesson', 'Continue'],
+        ['video-lesson', /A proposal in five lines/],
+        ['lesson', 'Back', 'Continue'],
         ['certificate', 'Finish lesson'],
       )
 
       await page.reload()
       await visit(page, 'Jobs')
       const job = await firstItemIn('Jobs', her)
-      await walk(page, ['jobs'], ['job', job], ['apply', 'Apply'])
+      await walk(page, ['jobs'], ['job-filter', 'Skill'], ['job', 'Close', job], ['apply', 'Apply'])
       await field(page, 'Cover note').fill('I have done this work for three years.')
       await walk(page, ['my-applications', 'Submit'], ['application', `${job}, Submitted`])
 
@@ -132,21 +144,75 @@ for (const colorScheme of ['light', 'dark'] as const) {
       })
       await page.reload()
       await visit(page, 'Live')
-      await walk(page, ['session', title], ['live-player', 'Register', 'Join'])
+      await walk(page, ['session', title], ['session-seat', 'Register'], ['live-player', 'Join'])
 
       const question = unique('What should I charge?')
       await her.post('/questions', { title: question, topic: 'Work' })
       const expert = await anotherPhone({ colorScheme, reducedMotion: 'reduce' })
       await signInAs(expert, host)
       await expert.getByRole('tab', { name: 'More' }).click()
+      await walk(expert, ['expert-more'], ['expert-sessions', 'My sessions'], ['expert-session', title])
+      await tap(expert, 'Go live')
+      await expert.getByRole('dialog').waitFor()
       await walk(
         expert,
-        ['expert-more'],
-        ['expert-sessions', 'My sessions'],
-        ['expert-session', title],
+        ['expert-address'],
+        ['expert-on-air', 'Close'],
         ['expert-inbox', 'Back', 'Back', 'Expert inbox'],
         ['expert-answer', question, 'Claim'],
       )
+    })
+
+    test('a payment that fails, is held or is pending', async ({ page, people }) => {
+      const her = await people.member()
+      await signInAs(page, her)
+      const states = { decline: 'Your last payment failed', hold: 'Your subscription is on hold' }
+      for (const [event, says] of Object.entries(states)) {
+        await visit(page, 'Learn')
+        await atTheStore(her, event)
+        await returnToApp(page)
+        await words(page, says).waitFor()
+        await inspect(page, `${event}-learn`)
+        await visit(page, 'Account')
+        await inspect(page, `${event}-account`)
+      }
+      await visit(page, 'Learn')
+      await walk(page, ['hold-paywall', /, locked$/])
+
+      await atTheStore(her, 'expire')
+      await atTheStore(her, 'next-pending')
+      await returnToApp(page)
+      await tap(page, 'Subscribe')
+      await words(page, 'Waiting for your payment').waitFor()
+      await inspect(page, 'pending-paywall')
+    })
+
+    test('with nothing found, and with no connection', async ({ page, context, people }) => {
+      const her = await people.member()
+      const { items } = await her.get<{ items: [{ title: string }] }>('/media-items?kind=video')
+      await signInAs(page, her)
+      await page.getByPlaceholder('Search courses').fill('zebra')
+      await button(page, 'Clear filters').waitFor()
+      await inspect(page, 'no-matches')
+      await visit(page, 'Media')
+      await button(page, items[0].title).waitFor()
+      await visit(page, 'Community')
+      await walk(page, ['report', 'Post options', 'Report'])
+      await tap(page, 'Close')
+
+      await context.setOffline(true)
+      await tap(page, 'New post')
+      await field(page, 'Your post').fill('Written on the bus')
+      await choosePhotos(page, 2)
+      await button(page, 'Remove Photo 2').waitFor()
+      await inspect(page, 'offline-compose')
+      await tap(page, 'Publish')
+      await draftCard(page).waitFor()
+      await inspect(page, 'offline-draft')
+      await visit(page, 'Jobs')
+      await inspect(page, 'offline-never-loaded')
+      await visit(page, 'Media')
+      await walk(page, ['offline-list'], ['offline-video', items[0].title])
     })
 
     test('a lapsed member’s screens and the local store', async ({ page, people }) => {

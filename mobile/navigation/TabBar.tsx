@@ -7,7 +7,7 @@ import { Gradient } from '@/components/ui/Gradient'
 import { Icon, type IconName } from '@/components/ui/Icon'
 import { Text } from '@/components/ui/Text'
 import { haptics } from '@/src/platform/haptics'
-import { useScheme } from '@/src/theme/palette'
+import { useScheme } from '@/src/theme/scheme'
 import { tabBar } from '@/src/theme/tokens'
 
 export type TabLook = { icon: IconName; label: string }

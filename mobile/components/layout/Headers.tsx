@@ -30,20 +30,20 @@ export function BackHeader({ title, children }: { title?: string; children?: Rea
   )
 }
 
-type TitleProps = { eyebrow: string; title: string; icon: IconName; back?: boolean }
+type TitleProps = { eyebrow: string; title: string; icon: IconName; back?: boolean; staff?: boolean }
 
-export function TitleHeader({ eyebrow, title, icon, back }: TitleProps) {
+export function TitleHeader({ eyebrow, title, icon, back, staff }: TitleProps) {
   return (
     <View className="flex-row items-center gap-3 pt-3">
       {back && <BackButton />}
       <View className="flex-1">
-        <Text variant="label" tone="accent">
+        <Text variant="label" tone={staff ? 'staff' : 'accent'}>
           {eyebrow}
         </Text>
         <Text variant="title">{title}</Text>
       </View>
       <View className="h-14 w-14 items-center justify-center overflow-hidden rounded-field">
-        <Gradient />
+        {staff ? <View className="absolute inset-0 bg-staff" /> : <Gradient />}
         <View>
           <Icon name={icon} size={26} tone="onAccent" />
         </View>

@@ -22,7 +22,9 @@ export function LockNotice({ room }: { room?: Room }) {
       role="status"
       className={classes('flex-row flex-wrap items-center gap-3 rounded-field p-4', tints[tone])}
     >
-      <View className={classes('grow gap-0.5', preview ? 'basis-32' : gives ? 'basis-44' : 'basis-full')}>
+      <View
+        className={classes('shrink grow gap-0.5', preview ? 'basis-32' : gives ? 'basis-44' : 'basis-full')}
+      >
         <View className="flex-row items-center gap-2">
           <Icon name={icon} size={14} tone={tone} />
           <Text variant="label" tone={tone} className="shrink font-bold">

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { Card } from '@/components/ui/Card'
 import { Icon } from '@/components/ui/Icon'
+import { Text } from '@/components/ui/Text'
 import { t } from '@/src/i18n'
 import { classes } from '@/src/lib/classes'
+import type { Tone } from '@/src/theme/palette'
 import type { Wish } from './routes'
 import { useOpenPaid } from './use-open-paid'
 
@@ -33,6 +35,22 @@ export function LockMark({ onCover }: { onCover?: boolean }) {
       )}
     >
       <Icon name="lock" size={14} tone={onCover ? 'white' : 'muted'} />
+    </View>
+  )
+}
+
+/** The line over a card's title. A lock here leaves the title its full width on a narrow phone. */
+export function TopicLine({ topic, tone, locked }: { topic: string; tone: Tone; locked: boolean }) {
+  return (
+    <View className="flex-row items-center gap-2">
+      <Text variant="overline" tone={tone} numberOfLines={1} className="flex-1">
+        {topic}
+      </Text>
+      {locked && (
+        <View className="-mt-2">
+          <LockMark />
+        </View>
+      )}
     </View>
   )
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { Chip as PaperChip } from 'react-native-paper'
 import { haptics } from '@/src/platform/haptics'
 import { usePalette } from '@/src/theme/palette'
@@ -23,7 +23,14 @@ export function Chip({ label, onPress, selected = false, icon, spoken }: ChipPro
       selected={selected}
       showSelectedCheck={false}
       accessibilityLabel={spoken ?? label}
-      icon={icon && (() => <Icon name={icon} size={16} tone={tone} />)}
+      icon={
+        icon &&
+        (() => (
+          <View className="ml-1.5">
+            <Icon name={icon} size={16} tone={tone} />
+          </View>
+        ))
+      }
       onPress={() => {
         haptics.tap()
         onPress()

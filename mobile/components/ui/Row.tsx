@@ -46,7 +46,7 @@ export function Section({ title, children }: { title?: string; children: ReactNo
   return (
     <View className="gap-2.5">
       {title && (
-        <Text role="heading" variant="overline" tone="muted" className="px-1">
+        <Text role="heading" variant="overline" tone="muted">
           {title}
         </Text>
       )}

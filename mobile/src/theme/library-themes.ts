@@ -1,7 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native'
 import { useMemo } from 'react'
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper'
-import { useScheme } from './palette'
+import { useScheme } from './scheme'
 import { fonts, palettes } from './tokens'
 
 export function usePaperTheme() {

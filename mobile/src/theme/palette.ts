@@ -1,7 +1,5 @@
-import { useColorScheme } from 'react-native'
+import { useScheme } from './scheme'
 import { palettes } from './tokens'
-
-export const useScheme = () => (useColorScheme() === 'dark' ? 'dark' : 'light')
 
 /** For props that take a colour. Views and text use class names instead. */
 export const usePalette = () => palettes[useScheme()]

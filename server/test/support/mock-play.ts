@@ -17,7 +17,7 @@ export const googleError = (code, reason = 'backendError') => ({
 })
 
 /** A `subscriptionsv2.get` answer, in the shape of Play's discovery document. */
-export function playAnswer(state, expiresAt, extras = {}) {
+function playAnswer(state, expiresAt, extras = {}) {
   const { renews = state !== 'CANCELED' && state !== 'EXPIRED', acknowledged = false } = extras
   const { productId = 'membership', account, linked, orderId } = extras
   return {

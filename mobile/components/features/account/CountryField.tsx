@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet'
 import { Text } from '@/components/ui/Text'
 import { Touchable } from '@/components/ui/Touchable'
 import { t } from '@/src/i18n'
+import { classes } from '@/src/lib/classes'
 
 const folded = (text: string) =>
   text
@@ -43,7 +44,10 @@ export function CountryField<Values extends FieldValues, Output>({
         gentle
         label={chosen ? `${label}: ${chosen}` : label}
         onPress={() => setChoosing(true)}
-        className="min-h-[60px] flex-row items-center gap-3 rounded-field bg-field px-4"
+        className={classes(
+          'min-h-[60px] flex-row items-center gap-3 rounded-field border-2 bg-field px-3.5',
+          fieldState.error ? 'border-danger' : 'border-field',
+        )}
       >
         <Text tone={chosen ? 'ink' : 'muted'} className="flex-1">
           {chosen ?? t('account.profile.chooseCountry')}

@@ -18,12 +18,12 @@ export function Identity() {
         <Text variant="small" tone="muted" numberOfLines={2}>
           {headline || countryNames[country ?? '']}
         </Text>
+        {role !== 'member' && (
+          <View className="pt-1.5">
+            <Badge tone="staff" label={t(`account.roles.${role}`)} />
+          </View>
+        )}
       </View>
-      {role !== 'member' && (
-        <View>
-          <Badge tone="staff" label={t(`account.roles.${role}`)} />
-        </View>
-      )}
     </View>
   )
 }

@@ -22,7 +22,12 @@ export function KeptPhoto({ name, size, label }: { name: string; size: number; l
   })
   return (
     <View className="overflow-hidden rounded-row bg-field">
-      <Image source={uri} alt={label} cachePolicy="none" style={{ width: size, height: size }} />
+      <Image
+        source={uri}
+        accessibilityLabel={label}
+        cachePolicy="none"
+        style={{ width: size, height: size }}
+      />
     </View>
   )
 }

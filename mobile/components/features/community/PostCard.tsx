@@ -43,9 +43,7 @@ function Preview({ post }: Props<PostPreview>) {
       <View className="flex-row items-center gap-3">
         <IconCircle name={kindIcons[post.kind]} />
         <View className="flex-1">
-          <Text variant="strong" numberOfLines={1}>
-            {name}
-          </Text>
+          <Text variant="strong">{name}</Text>
           <Text variant="caption" tone="muted">
             {formatAge(post.createdAt)}
           </Text>
@@ -54,15 +52,15 @@ function Preview({ post }: Props<PostPreview>) {
       </View>
       <HiddenText seed={post.id} lines={3} />
       <View className="flex-row flex-wrap items-center gap-x-4 gap-y-2 border-t border-line pt-3">
-        <Fact icon="heart" label={t('community.likes', { count: post.likeCount })} />
-        <Fact icon="message-circle" label={t('community.comments', { count: post.commentCount })} />
+        <Fact icon="heart" label={`${post.likeCount}`} />
+        <Fact icon="message-circle" label={`${post.commentCount}`} />
         <KindBadge post={post} />
       </View>
     </RoomCard>
   )
 }
 
-const action = 'min-h-11 justify-center rounded-full px-2.5'
+const action = 'min-h-11 min-w-14 justify-center rounded-full px-2.5'
 
 function Readable({ post, whole, onGone }: Props<Post>) {
   const { id, kind, text } = post
@@ -107,10 +105,10 @@ function Readable({ post, whole, onGone }: Props<Post>) {
               onPress={toggle}
               className={classes(action, liked && 'bg-accent-tint')}
             >
-              <Fact icon="heart" tone={liked ? 'accent' : 'muted'} label={likes} />
+              <Fact icon="heart" tone={liked ? 'accent' : 'muted'} label={`${likeCount}`} />
             </Touchable>
             <Touchable label={comments} disabled={whole} onPress={open} className={action}>
-              <Fact icon="message-circle" label={comments} />
+              <Fact icon="message-circle" label={`${post.commentCount}`} />
             </Touchable>
           </View>
           <KindBadge post={post} />

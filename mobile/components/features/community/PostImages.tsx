@@ -45,7 +45,7 @@ function Picture({ image, label, ratio, whole }: PictureProps) {
   return (
     <Image
       source={{ uri: url, cacheKey: image.key }}
-      alt={label}
+      accessibilityLabel={label}
       contentFit={whole ? 'contain' : 'cover'}
       onLoad={({ source }) =>
         setLoaded((first) => first ?? { url, ratio: Math.max(source.width / source.height, 0.5) })

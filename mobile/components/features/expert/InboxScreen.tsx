@@ -19,7 +19,9 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>) {
   return (
     <PagedList
       query={query}
-      top={<TitleHeader back eyebrow={t('expert.oldestFirst')} title={t('expert.inbox')} icon="inbox" />}
+      top={
+        <TitleHeader back staff eyebrow={t('expert.oldestFirst')} title={t('expert.inbox')} icon="inbox" />
+      }
       renderItem={(question) => (
         <InboxCard question={question} onPress={() => navigation.navigate('Answer', { id: question.id })} />
       )}

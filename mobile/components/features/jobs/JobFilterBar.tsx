@@ -34,6 +34,11 @@ export function JobFilterBar({
           value={mode}
           onChange={(mode) => onChange({ mode })}
         />
+        <Chip
+          label={t('jobs.flexible')}
+          selected={flexible}
+          onPress={() => onChange({ flexible: flexible ? undefined : true })}
+        />
         <FilterChip
           label={t('jobs.type')}
           choices={types}
@@ -41,11 +46,6 @@ export function JobFilterBar({
           onChange={(type) => onChange({ type })}
         />
         <SkillChip chosen={chosen} onChange={choose} />
-        <Chip
-          label={t('jobs.flexible')}
-          selected={flexible}
-          onPress={() => onChange({ flexible: flexible ? undefined : true })}
-        />
       </ChipRail>
       {chosen.length > 1 && (
         <ChipRail>

@@ -64,7 +64,7 @@ export function HostedScreen() {
   return (
     <PagedList
       query={useHostedSessions()}
-      top={<TitleHeader back eyebrow={t('expert.mode')} title={t('live.mySessions')} icon="radio" />}
+      top={<TitleHeader back staff eyebrow={t('expert.mode')} title={t('live.mySessions')} icon="radio" />}
       renderItem={(session) => <SessionCard session={session} />}
       empty={{ ...emptyOf('hosted'), tone: 'staff' }}
     />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native'
 import type { LiveSession, LiveSessionPreview } from '@wlj/contract/live'
 import { View } from 'react-native'
-import { LockMark, RoomCard } from '@/components/layout/RoomCard'
+import { RoomCard, TopicLine } from '@/components/layout/RoomCard'
 import { Avatar } from '@/components/ui/Avatar'
 import { Badge, Fact } from '@/components/ui/Badge'
 import { Card } from '@/components/ui/Card'
@@ -51,9 +51,7 @@ function Summary({ session }: { session: AnySession }) {
           </Text>
         </View>
         <View className="flex-1 gap-1">
-          <Text variant="overline" tone="muted" numberOfLines={1}>
-            {session.topic}
-          </Text>
+          <TopicLine topic={session.topic} tone="muted" locked={session.locked} />
           <Text variant="strong" numberOfLines={3}>
             {session.title}
           </Text>
@@ -62,7 +60,6 @@ function Summary({ session }: { session: AnySession }) {
             label={`${weekday} ${formatTime(startsAt)} · ${formatMinutes(session.durationMin)}`}
           />
         </View>
-        {session.locked && <LockMark />}
       </View>
       <View className="flex-row items-center gap-2 border-t border-line pt-4">
         <Avatar name={session.hostName} size={28} />

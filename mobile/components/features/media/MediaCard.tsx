@@ -1,6 +1,6 @@
 import type { MediaItemPage } from '@wlj/contract/media'
 import { View } from 'react-native'
-import { LockMark, RoomCard } from '@/components/layout/RoomCard'
+import { RoomCard, TopicLine } from '@/components/layout/RoomCard'
 import { Fact } from '@/components/ui/Badge'
 import { Cover } from '@/components/ui/Cover'
 import { Text } from '@/components/ui/Text'
@@ -26,16 +26,11 @@ export function MediaCard({ item }: { item: Listed<MediaItemPage> }) {
         className="min-h-24 w-24 self-stretch rounded-field"
       />
       <View className="flex-1 gap-1 py-1">
-        <Text variant="overline" tone="accent" numberOfLines={1}>
-          {item.topic}
-        </Text>
+        <TopicLine topic={item.topic} tone="accent" locked={item.locked} />
         <Text variant="strong" numberOfLines={3}>
           {item.title}
         </Text>
-        <View className="flex-row items-center justify-between gap-2">
-          <Fact icon="clock" label={`${t(`media.kinds.${item.kind}`)} · ${formatMinutes(item.minutes)}`} />
-          {item.locked && <LockMark />}
-        </View>
+        <Fact icon="clock" label={`${t(`media.kinds.${item.kind}`)} · ${formatMinutes(item.minutes)}`} />
       </View>
     </RoomCard>
   )

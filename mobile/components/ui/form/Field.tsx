@@ -14,7 +14,7 @@ export type Bound<Values extends FieldValues, Output> = {
 export function FieldError({ message }: { message?: string }) {
   if (!message) return null
   return (
-    <Text role="alert" variant="small" tone="danger" className="px-1">
+    <Text role="alert" variant="small" tone="danger">
       {message}
     </Text>
   )
@@ -33,7 +33,7 @@ type Props = {
 export function Field({ label, hint, error, used = 0, most, children }: Props) {
   return (
     <View className="gap-2">
-      <View className="flex-row items-end justify-between gap-3 px-1">
+      <View className="flex-row items-end justify-between gap-3">
         <Text variant="label" className="shrink">
           {label}
         </Text>
@@ -46,7 +46,7 @@ export function Field({ label, hint, error, used = 0, most, children }: Props) {
       {children}
       <FieldError message={error} />
       {hint && !error && (
-        <Text variant="small" tone="muted" className="px-1">
+        <Text variant="small" tone="muted">
           {hint}
         </Text>
       )}

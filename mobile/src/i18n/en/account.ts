@@ -14,7 +14,8 @@ export const account = {
   supportHint: 'Your support code. Quote it if you write to us.',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
-  signOutHint: 'Unsent drafts and saved lists are removed from this phone. Your subscription carries on.',
+  signOutHint:
+    'Unsent drafts and saved lists are removed from this phone. Signing out does not cancel a subscription.',
   suspendedTitle: 'Your account is suspended',
   suspendedHint: 'If you think this is a mistake, write to us and quote the support code {{code}}.',
   setup: {

@@ -48,7 +48,7 @@ export const live = {
   openElsewhere: 'This session is open on too many of your devices.',
   notifications: 'Notifications',
   reminders: 'Session reminders',
-  remindersHint: '10 minutes before each session that you registered for',
+  remindersHint: '10 minutes before each of your sessions',
   remindersBlocked: 'Notifications are off for this app in your phone’s settings.',
   openSettings: 'Open settings',
   reminderBody: 'Starts at {{time}}. You can join now.',

@@ -12,7 +12,7 @@ import { notBlocked } from './blocks'
 export const notDeleted = ne(posts.state, 'deleted')
 
 /** A hidden post stays in its author's feed, marked, so that she knows where it went. */
-export const shownTo = (readerId: string) =>
+const shownTo = (readerId: string) =>
   and(
     notDeleted,
     or(eq(posts.state, 'visible'), eq(posts.userId, readerId)),

@@ -5,7 +5,7 @@ import { jobModes, jobTypes, payPeriods } from '@wlj/contract/jobs'
 export class Unreadable extends Error {}
 
 /** Drops case, spaces and punctuation, so that "Part time" is `part_time` and "Pay Min" is `payMin`. */
-export const bare = (words: string) => words.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')
+const bare = (words: string) => words.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '')
 
 const quoted = (cell: string) => `"${cell.length > 40 ? `${cell.slice(0, 40)}…` : cell}"`
 

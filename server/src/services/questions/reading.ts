@@ -19,7 +19,7 @@ export const notRemoved = ne(questions.state, 'removed')
 export const askedBy = (userId: string) => and(eq(questions.userId, userId), notRemoved)
 
 /** A block leaves anonymous questions alone: one that vanished with it would give its asker away. */
-export const shownTo = (readerId: string) =>
+const shownTo = (readerId: string) =>
   and(notRemoved, or(questions.anonymous.getSQL(), notBlocked(questions.userId, readerId)))
 
 const experts = alias(users, 'experts')
