@@ -28,6 +28,10 @@ export async function inspect(page: Page, screen: string) {
   await expect(page.getByLabel('Loading', { exact: true }).filter({ visible: true })).toHaveCount(0)
   // A sheet gets its role only when its entrance ends.
   await expect(page.locator('[aria-modal]:not([role=dialog])')).toHaveCount(0)
+  // A toast fades in, and is too faint for axe until it has.
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[role=alert]')].every((toast) => getComputedStyle(toast).opacity === '1'),
+  )
   const folder = process.env.SCREENSHOTS
   const scheme = await page.evaluate(() =>
     matchMedia('(prefers-color-scheme: dark)').matches ? 'dark' : 'light',

@@ -7,6 +7,11 @@ BEGIN
     FROM unnest(tsvector_to_array(terms)) term));
 END $$;
 --> statement-breakpoint
--- Every typed word as it stands, to look up among the prefixes.
-CREATE FUNCTION search_exact_query(typed text) RETURNS tsquery LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN replace(search_query(typed)::text, ':*', '')::tsquery;
+-- The typed words as they stand, to look up among the prefixes. A word that the whole sample
+-- has is left out, unless all are: it has the most entries to read, and rules out almost nothing.
+CREATE FUNCTION search_index_query(typed text, sample tsvector[]) RETURNS tsquery LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN (
+  SELECT coalesce(
+    string_agg(word, ' & ') FILTER (WHERE NOT (word || ':*')::tsquery @@ ALL(sample)),
+    string_agg(word, ' & '))
+  FROM (SELECT '''' || unnest(search_terms(typed)) || '''') words(word))::tsquery;

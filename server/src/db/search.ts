@@ -1,6 +1,6 @@
 import { pageSize } from '@wlj/contract/pages'
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
-import { customType, index } from 'drizzle-orm/pg-core'
+import { customType, index, type PgColumn } from 'drizzle-orm/pg-core'
 import { pageBounds, paginate, type Paging, type Select } from './paging'
 
 // The search_* functions are in the migrations.
@@ -28,11 +28,15 @@ export const searchIndex = (name: string) =>
 /** A list stands for any of its values. */
 export type Facets = Record<string, string | string[] | boolean | undefined>
 
-/** One condition, written for testing a row that is at hand and for looking rows up in the index. */
+/** `onRow` tests a row that is at hand. `byIndex` finds every row that passes, and perhaps a few more. */
 export type Matching = Record<'onRow' | 'byIndex', SQL | undefined>
 
 /** Rows that have a word starting with each word of `q`, and every facet that is given. */
-export function matches(column: SQLWrapper, q: string | undefined, facets: Facets = {}): Matching {
+export function matches(
+  { id, search }: Record<'id' | 'search', PgColumn>,
+  q: string | undefined,
+  facets: Facets = {},
+): Matching {
   const chosen = Object.entries(facets).flatMap(([name, choice = []]) => {
     const anyOf = [choice]
       .flat()
@@ -46,9 +50,11 @@ export function matches(column: SQLWrapper, q: string | undefined, facets: Facet
     const allOf = q ? [words, ...chosen] : chosen
     return allOf.length > 0 ? sql`${terms} @@ (select ${sql.join(allOf, sql` && `)})` : undefined
   }
+  // Ids are random, so the first few are a fair sample.
+  const sample = sql`array(select ${search} from ${id.table} order by ${id} limit 50)`
   return {
-    onRow: having(column, sql`search_query(${q})`),
-    byIndex: having(sql`search_prefixes(${column})`, sql`search_exact_query(${q})`),
+    onRow: having(search, sql`search_query(${q})`),
+    byIndex: having(sql`search_prefixes(${search})`, sql`search_index_query(${q}, ${sample})`),
   }
 }
 
@@ -83,6 +89,7 @@ export function paginateMatches<Row extends { id: string }>(
     select * from near
     union all (
       select ${id} from (select * from ${table} where ${matching.byIndex} offset 0) ${table}
-      where ${ahead} and (select count(*) from near) < ${wanted} and ${listGoesOn} ${sorted} limit ${wanted})))`
+      where ${ahead} and ${matching.onRow}
+        and (select count(*) from near) < ${wanted} and ${listGoesOn} ${sorted} limit ${wanted})))`
   return paginate(query, { ...paging, where: onPage, cursor: undefined })
 }

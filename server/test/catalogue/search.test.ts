@@ -74,6 +74,13 @@ test.each(['%00', 'a'.repeat(101)])('a search that cannot be run is refused by n
   expect(await visitor.get(`/courses?q=${q}`)).toMatchObject({ status: 400, body: { field: 'q' } })
 })
 
+test('a word that nearly every course has must still be in each match', async () => {
+  const old = app.clock.in(-1000)
+  await addCourse(app, { title: 'Pottery basics', summary: 'About clay', createdAt: old })
+  await addCourse(app, { title: 'Pottery glazes', summary: 'Colour', createdAt: old })
+  expect(await search('about pottery')).toEqual(['Pottery basics'])
+})
+
 test('a word longer than PostgreSQL can index is stored and found', async () => {
   const { title } = await addCourse(app, { title: 'Long', summary: 'z'.repeat(3000) })
   expect(await search('z'.repeat(100))).toEqual([title])

@@ -34,6 +34,7 @@ export function JobFilterBar({
           value={mode}
           onChange={(mode) => onChange({ mode })}
         />
+        <SkillChip chosen={chosen} onChange={choose} />
         <Chip
           label={t('jobs.flexible')}
           selected={flexible}
@@ -45,7 +46,6 @@ export function JobFilterBar({
           value={type}
           onChange={(type) => onChange({ type })}
         />
-        <SkillChip chosen={chosen} onChange={choose} />
       </ChipRail>
       {chosen.length > 1 && (
         <ChipRail>

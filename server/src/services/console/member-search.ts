@@ -11,7 +11,7 @@ const lastCharacter = '\u{10ffff}'
 
 /** One condition for each thing that she might quote. Each has an index of its own. */
 function quoting(db: Database, q: string | undefined): Matching {
-  const byName = matches(users.search, q)
+  const byName = matches(users, q)
   if (!q) return byName
   // A range that the planner cannot read, so that it trusts the index however many addresses start alike.
   const [email, start] = [sql`lower(${users.email})`, sql`(select ${q.toLowerCase()}::text)`]

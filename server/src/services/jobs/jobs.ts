@@ -30,7 +30,7 @@ export async function unlistExpiredJobs(ctx: Context) {
 export const listJobs = (ctx: Context, { cursor, q, ...facets }: JobQuery) =>
   paginateMatches(ctx.db.select(jobCard).from(jobs), {
     where: isAccepting(ctx),
-    matching: matches(search, q, facets),
+    matching: matches(jobs, q, facets),
     by: [jobs.listedAt, jobs.id],
     direction: 'desc',
     timeOf: (job) => job.createdAt,

@@ -24,7 +24,7 @@ const newestFirst = {
 const allCourses = preparePages('courses', datedCard, newestFirst)
 
 export function listCourses({ db }: Context, { cursor, q, ...facets }: CourseQuery) {
-  const matching = matches(courses.search, q, facets)
+  const matching = matches(courses, q, facets)
   return matching.onRow
     ? paginateMatches(selectCards(db), { ...newestFirst, matching, cursor })
     : allCourses(db, cursor)

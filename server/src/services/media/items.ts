@@ -16,7 +16,7 @@ const itemCard = { id, kind, title, topic, minutes, publishedAt }
 export const listMediaItems = ({ db }: Context, { cursor, q, ...facets }: MediaQuery) =>
   paginateMatches(db.select(itemCard).from(mediaItems), {
     where: isPublished,
-    matching: matches(mediaItems.search, q, facets),
+    matching: matches(mediaItems, q, facets),
     by: [mediaItems.publishedAt, id],
     direction: 'desc',
     timeOf: (item) => item.publishedAt,
@@ -38,7 +38,7 @@ export const listSavedItems = ({ db }: Context, userId: string, { cursor, q, ...
       .from(savedItems)
       .innerJoin(mediaItems, eq(id, savedItems.mediaItemId)),
     {
-      where: and(eq(savedItems.userId, userId), isPublished, matches(mediaItems.search, q, facets).onRow),
+      where: and(eq(savedItems.userId, userId), isPublished, matches(mediaItems, q, facets).onRow),
       by: [savedItems.createdAt, savedItems.mediaItemId],
       direction: 'desc',
       timeOf: (item) => item.savedAt,

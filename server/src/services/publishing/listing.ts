@@ -10,7 +10,7 @@ export const listAll = <Row extends { id: string; createdAt: Date }>(
   { cursor, q }: SearchQuery,
 ) =>
   paginateMatches(query, {
-    matching: matches(table.search, q),
+    matching: matches(table, q),
     by: [table.createdAt, table.id],
     direction: 'desc',
     timeOf: (row) => row.createdAt,
