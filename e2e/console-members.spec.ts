@@ -127,6 +127,15 @@ test('every other state has a sentence of its own, which agrees with the gate', 
   await expect(button(page, 'Recheck now')).toBeDisabled()
 })
 
+test('a deletion request is named as the reason, whatever she has paid', async ({ page, people }) => {
+  const her = await people.member()
+  await her.post('/me/deletion')
+
+  await openConsole(page, people)
+  await page.goto(`/console/members/${her.userId}`)
+  await expect(sentence(page)).toContainText(/She is locked because she asked on .+ to be deleted/)
+})
+
 test('a purchase sent during an outage is named as the reason', async ({ page, people }) => {
   const her = await people.visitor()
   const purchase = await her.post('/local-store/purchases', { productId: 'monthly' })

@@ -1,4 +1,4 @@
-import { execFile } from 'node:child_process'
+import { execFile, execFileSync } from 'node:child_process'
 import { once } from 'node:events'
 import { chmod, mkdtemp, rm } from 'node:fs/promises'
 import { createServer, type AddressInfo } from 'node:net'
@@ -14,8 +14,11 @@ async function freePort() {
   return port
 }
 
-/** A throwaway PostgreSQL on loopback, with default settings, from the programs in `binaries`. */
-export async function startCluster(binaries: string) {
+export const postgresBinaries = () =>
+  process.env.PG_BIN ?? execFileSync('pg_config', ['--bindir']).toString().trim()
+
+/** A throwaway PostgreSQL on loopback, from the programs in `binaries`. `flags` go to the server. */
+export async function startCluster(binaries: string, flags = '') {
   const folder = await mkdtemp(join(tmpdir(), 'wlj-cluster-'))
   // PostgreSQL refuses to run as root, so its own user must be able to write here.
   const asRoot = process.getuid?.() === 0
@@ -30,7 +33,8 @@ export async function startCluster(binaries: string) {
   }
 
   const port = await freePort()
-  const start = () => run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', `-p ${port} -k ${folder}`)
+  const start = () =>
+    run('pg_ctl', 'start', '-w', '-l', join(folder, 'log'), '-o', `-p ${port} -k ${folder} ${flags}`)
   const stop = (mode: 'fast' | 'immediate') => run('pg_ctl', 'stop', '-m', mode)
   await run('initdb', '-A', 'trust', '-U', 'postgres', '-E', 'UTF8', '--no-sync')
   await start()
